@@ -1,0 +1,22 @@
+import {Command} from 'commander';
+
+import {description, version} from '../../package.json';
+import {describeFailure} from './failure';
+
+const program = new Command('redevmap')
+  .description(description)
+  .version(version)
+  .showHelpAfterError('Add --help to see the options.');
+
+// `redevmap geocode | head` closes the pipe early, which is no failure.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') throw error;
+  process.exit();
+});
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  console.error(describeFailure(error));
+  process.exitCode = 1;
+}
