@@ -1,0 +1,8 @@
+export {defaultOutDir, type Kind, privatePath, publicPath} from './layout';
+export {type DrawTiles, publishTiles} from './tiles';
+export {
+  type Changes,
+  type DataPackage,
+  type PackageOptions,
+  updatePackage,
+} from './update';
