@@ -1,0 +1,97 @@
+import type {Feature, Geometry, Position} from 'geojson';
+import {createReadStream} from 'node:fs';
+
+import {findLotFields, makeLot} from './lot';
+import {alreadyLngLat, EPSG, projectionOf} from './projection';
+import {MAX_SHAPE_BYTES, type Shape, type ToLngLat} from './shape';
+
+/** The `crs` member that QGIS and GDAL write before the features. */
+type NamedCrs = {type: 'name'; properties?: {name?: unknown}};
+
+export async function* readGeoJson(file: string): AsyncIterable<Shape> {
+  let toLngLat = alreadyLngLat;
+  for await (const text of secondLevelObjects(file)) {
+    const member: Feature | NamedCrs = JSON.parse(text);
+    if (member.type === 'name') toLngLat = projectionNamed(member);
+    if (member.type !== 'Feature') continue;
+
+    const rings = ringsOf(member.geometry)
+      .filter(ring => ring.length >= 3)
+      .map(flatten);
+    if (rings.length === 0) continue;
+    const {pnu, dong, label} = findLotFields(
+      Object.entries(member.properties ?? {}),
+      ([name]) => name,
+    );
+    // A PNU saved as a number has lost its last digits, and so its lot.
+    const lot = makeLot(
+      typeof pnu?.[1] === 'string' ? pnu[1].trim() : '',
+      String(dong?.[1] ?? '')
+        .trim()
+        .normalize(),
+      () => String(label?.[1] ?? '').normalize(),
+    );
+    yield {lot, rings, toLngLat};
+  }
+}
+
+function projectionNamed(crs: NamedCrs): ToLngLat {
+  const name = String(crs.properties?.name);
+  if (/(CRS84|:4326|:4737)$/.test(name)) return alreadyLngLat;
+  const definition = EPSG[/\d+$/.exec(name)?.[0] ?? ''];
+  if (!definition) throw new Error(`it uses ${name}; save it as EPSG:4326`);
+  return projectionOf(definition);
+}
+
+function ringsOf(geometry: Geometry | null): Position[][] {
+  switch (geometry?.type) {
+    case 'Polygon':
+      return geometry.coordinates;
+    case 'MultiPolygon':
+      return geometry.coordinates.flat();
+    case 'GeometryCollection':
+      return geometry.geometries.flatMap(ringsOf);
+    default:
+      return [];
+  }
+}
+
+function flatten(positions: Position[]): number[] {
+  const ring: number[] = [];
+  for (const position of positions) ring.push(+position[0]!, +position[1]!);
+  return ring;
+}
+
+/** Cuts out the features, since a province is too large to parse at once. */
+async function* secondLevelObjects(file: string): AsyncIterable<string> {
+  const utf8 = new TextDecoder('utf-8', {fatal: true});
+  // A brace, a whole string, or the start of one that the next chunk ends.
+  const token = /[{}]|"[^"\\]*(?:\\.[^"\\]*)*"|"/gs;
+  let text = '';
+  let scanned = 0;
+  let start = 0;
+  let depth = 0;
+  for await (const chunk of createReadStream(file, {highWaterMark: 2 ** 18})) {
+    text += utf8.decode(chunk, {stream: true});
+    token.lastIndex = scanned;
+    scanned = text.length;
+    for (let match; (match = token.exec(text));) {
+      if (match[0] === '"') {
+        scanned = match.index;
+        break;
+      }
+      if (match[0] === '{' && ++depth === 2) start = match.index;
+      if (match[0] === '}' && depth-- === 2) {
+        yield text.slice(start, match.index + 1);
+      }
+    }
+    const done = depth >= 2 ? start : scanned;
+    text = text.slice(done);
+    scanned -= done;
+    start = 0;
+    if (text.length > MAX_SHAPE_BYTES) {
+      throw new Error('one of its features is larger than 32 MB');
+    }
+  }
+  if (depth !== 0 || text !== '') throw new Error('it is cut short');
+}

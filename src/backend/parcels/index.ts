@@ -1,0 +1,92 @@
+import {existsSync} from 'node:fs';
+import {readdir} from 'node:fs/promises';
+import {extname, join} from 'node:path';
+
+import {type Bounds, type Point, withinBounds} from '../../domain/geo';
+import {messageOf, OperatorError} from '../errors';
+import {LITTER, readUnzipped, readZip} from './containers';
+import {readGeoJson} from './geojson';
+import {innerPoint} from './innerPoint';
+import type {Lot, Ring, Shape, ToLngLat} from './shape';
+
+export {filesOf} from './containers';
+export type {Lot, Ring} from './shape';
+
+/** `rings` are outlines and holes alike, as `[lng, lat, lng, lat, …]`. */
+export type Parcel = Lot & {rings: Ring[]};
+
+export type ParcelPoint = Lot & Point;
+
+const READERS: Record<string, (file: string) => AsyncIterable<Shape>> = {
+  '.zip': readZip,
+  '.shp': readUnzipped,
+  '.geojson': readGeoJson,
+  '.json': readGeoJson,
+};
+
+/** A position beyond this comes of a wrong coordinate system or axis order. */
+const KOREA: Bounds = [124, 32.5, 132.5, 39];
+
+/** The parcel files under `<dataDir>/parcels`, sorted; none if it is absent. */
+export async function listParcelFiles(dataDir: string): Promise<string[]> {
+  const folder = join(dataDir, 'parcels');
+  if (!existsSync(folder)) return [];
+  return (await readdir(folder, {recursive: true}))
+    .filter(name => extname(name).toLowerCase() in READERS)
+    .filter(name => !LITTER.test(name))
+    .sort()
+    .map(name => join(folder, name));
+}
+
+/** Streams a file's parcels. A bad file throws an error that names it. */
+export function readParcels(file: string): AsyncIterable<Parcel> {
+  return read(file, ({lot, rings, toLngLat}) => {
+    for (const ring of rings) {
+      for (let i = 0; i < ring.length; i += 2) {
+        const position = inKorea(toLngLat, ring[i]!, ring[i + 1]!);
+        ring[i] = position[0];
+        ring[i + 1] = position[1];
+      }
+    }
+    return {pnu: lot.pnu, dong: lot.dong, label: lot.label, rings};
+  });
+}
+
+/** Like `readParcels`, with one point inside each parcel for its outline. */
+export function readParcelPoints(file: string): AsyncIterable<ParcelPoint> {
+  return read(file, ({lot, rings, toLngLat}) => {
+    const [lng, lat] = inKorea(toLngLat, ...innerPoint(rings));
+    return {pnu: lot.pnu, dong: lot.dong, label: lot.label, lat, lng};
+  });
+}
+
+async function* read<Item>(
+  file: string,
+  convert: (shape: Shape) => Item,
+): AsyncIterable<Item> {
+  try {
+    const reader = READERS[extname(file).toLowerCase()];
+    if (!reader) throw new Error('it is not a zip, shapefile or GeoJSON file');
+    let empty = true;
+    for await (const shape of reader(file)) {
+      empty = false;
+      yield convert(shape);
+    }
+    if (empty) throw new Error('it holds no polygons');
+  } catch (cause) {
+    throw new OperatorError(
+      `Cannot read the parcels in ${file}: ${messageOf(cause)}`,
+      {cause},
+    );
+  }
+}
+
+function inKorea(toLngLat: ToLngLat, x: number, y: number) {
+  const position = toLngLat(x, y);
+  if (!withinBounds({lng: position[0], lat: position[1]}, KOREA)) {
+    throw new Error(
+      `the point ${x}, ${y} lies outside Korea; check the file's coordinate system`,
+    );
+  }
+  return position;
+}

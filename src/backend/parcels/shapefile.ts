@@ -1,0 +1,107 @@
+import type {Readable} from 'node:stream';
+
+import {ByteQueue} from './byteQueue';
+import {openLotTable} from './dbf';
+import {projectionOf} from './projection';
+import {MAX_SHAPE_BYTES, type Ring, type Shape} from './shape';
+
+const FILE_CODE = 9994;
+const HEADER_BYTES = 100;
+const RECORD_HEADER_BYTES = 8;
+/** Polygon, PolygonZ and PolygonM, which all begin alike. */
+const POLYGON_TYPES = [5, 15, 25];
+const MAX_SIDECAR_BYTES = 65_536;
+
+/** One of the files that make up a shapefile. */
+export type Part = {name: string; size: number; open(): Promise<Readable>};
+
+/** Reads every shapefile among `parts`, each by its own .prj and .cpg. */
+export async function* readShapefiles(parts: Part[]): AsyncIterable<Shape> {
+  const shps = parts.filter(part => /\.shp$/i.test(part.name));
+  if (shps.length === 0) throw new Error('it holds no .shp file');
+  for (const shp of shps) {
+    const beside = (extension: string) => {
+      const name = `${shp.name.slice(0, -3)}${extension}`.toLowerCase();
+      return parts.find(part => part.name.toLowerCase() === name);
+    };
+    const [dbf, prj, cpg] = ['dbf', 'prj', 'cpg'].map(beside);
+    if (!dbf) throw new Error(`${shp.name} has no .dbf beside it`);
+    if (!prj) {
+      throw new Error(
+        `${shp.name} has no .prj beside it, so its position is unknown`,
+      );
+    }
+    const toLngLat = projectionOf(await sidecarText(prj));
+    const codePage = cpg ? await sidecarText(cpg) : '';
+
+    const shapes = new ByteQueue(await shp.open(), shp.name);
+    const rows = new ByteQueue(await dbf.open(), dbf.name);
+    try {
+      let left = recordBytesIn(await shapes.take(HEADER_BYTES), shp.name);
+      const table = await openLotTable(rows, codePage);
+      let count = 0;
+      for (; left > 0 && count < table.rows; count++) {
+        const head =
+          shapes.takeNow(RECORD_HEADER_BYTES) ??
+          (await shapes.take(RECORD_HEADER_BYTES));
+        const length = head.readUInt32BE(4) * 2;
+        if (length > MAX_SHAPE_BYTES) throw new Error(`${shp.name} is damaged`);
+        left -= RECORD_HEADER_BYTES + length;
+        const record = shapes.takeNow(length) ?? (await shapes.take(length));
+        const lot = table.lotOf(
+          rows.takeNow(table.rowBytes) ?? (await rows.take(table.rowBytes)),
+        );
+        const rings = ringsOf(record, shp.name);
+        if (lot && rings.length > 0) yield {lot, rings, toLngLat};
+      }
+      if (left > 0 || count < table.rows) {
+        throw new Error(`${shp.name} and its .dbf differ in length`);
+      }
+    } finally {
+      shapes.close();
+      rows.close();
+    }
+  }
+}
+
+async function sidecarText(part: Part): Promise<string> {
+  if (part.size > MAX_SIDECAR_BYTES) throw new Error(`${part.name} is damaged`);
+  const bytes = new ByteQueue(await part.open(), part.name);
+  const text = String(await bytes.take(part.size));
+  bytes.close();
+  return text;
+}
+
+function recordBytesIn(header: Buffer, name: string): number {
+  if (header.readInt32BE(0) !== FILE_CODE) {
+    throw new Error(`${name} is not a shapefile`);
+  }
+  if (!POLYGON_TYPES.includes(header.readInt32LE(32))) {
+    throw new Error(`${name} holds points or lines, not parcels`);
+  }
+  return header.readUInt32BE(24) * 2 - HEADER_BYTES;
+}
+
+function ringsOf(record: Buffer, name: string): Ring[] {
+  // A null shape holds only its type.
+  if (record.length < 44 || record.readInt32LE(0) === 0) return [];
+  const view = new DataView(record.buffer, record.byteOffset, record.length);
+  const parts = view.getUint32(36, true);
+  const points = view.getUint32(40, true);
+  const first = 44 + parts * 4;
+  if (first + points * 16 > record.length)
+    throw new Error(`${name} is damaged`);
+
+  const rings: Ring[] = [];
+  for (let part = 1, point = 0; part <= parts; part++) {
+    const end = part < parts ? view.getUint32(44 + part * 4, true) : points;
+    if (end > points) throw new Error(`${name} is damaged`);
+    const ring: Ring = [];
+    for (; point < end; point++) {
+      const at = first + point * 16;
+      ring.push(view.getFloat64(at, true), view.getFloat64(at + 8, true));
+    }
+    if (ring.length >= 6) rings.push(ring);
+  }
+  return rings;
+}
