@@ -13,11 +13,11 @@ export type Facets = {
   authorities: string[];
 };
 
-export type FilterState = Facets & {
-  datasets: Dataset[];
-  query: string;
-  sort: Sort;
-};
+export const FACETS = ['types', 'stages', 'districts', 'authorities'] as const;
+
+export type Criteria = Facets & {datasets: Dataset[]; query: string};
+
+export type FilterState = Criteria & {sort: Sort};
 
 export const NO_FACETS: Facets = {
   types: [],

@@ -12,6 +12,10 @@ export const RENEWAL_TYPES = [
 
 export type RenewalType = (typeof RENEWAL_TYPES)[number];
 
+export function isRenewalType(type: string): type is RenewalType {
+  return RENEWAL_TYPES.some(known => known === type);
+}
+
 /**
  * - `exact`: the feed's own point, or that very lot.
  * - `nearby`: estimated from neighbouring lots.

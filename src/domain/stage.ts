@@ -15,6 +15,10 @@ export const STAGES = [
 
 export type Stage = (typeof STAGES)[number];
 
+export function isStage(value: string): value is Stage {
+  return STAGES.some(stage => stage === value);
+}
+
 export const STATUSES = ['planned', 'in_progress', 'completed'] as const;
 
 export type Status = (typeof STATUSES)[number];

@@ -1,0 +1,31 @@
+import {GYEONGGI} from './districts';
+import type {Project} from './project';
+
+const GU = /^[가-힣]{2,3}구$/;
+const DONG = /^[가-힣][가-힣\d.·]*[동읍면리가](?![가-힣])/;
+
+/** The part of an address that can name places: no lot, but any brackets. */
+export function withoutLot(address: string): string {
+  const lot = address.search(/ 산? ?\d/);
+  if (lot < 0) return address;
+  const bracket = address.indexOf('(', lot);
+  return address.slice(0, lot) + (bracket < 0 ? '' : address.slice(bracket));
+}
+
+/**
+ * The places below the district that an address names, largest first: a
+ * Gyeonggi city's gu, then eup, myeon, dong or ri.
+ */
+export function localitiesIn(address: string, sido: string): string[] {
+  return withoutLot(address)
+    .split(/[\s(),]+/)
+    .flatMap(word =>
+      sido === GYEONGGI && GU.test(word) ? word : (DONG.exec(word)?.[0] ?? []),
+    );
+}
+
+/** `팔달구 고등동`, which tells one zone named `115-1` from another. */
+export function localityOf(project: Project): string {
+  const address = project.searchAddress ?? project.address;
+  return localitiesIn(address, project.sido).join(' ');
+}

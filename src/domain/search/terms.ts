@@ -1,0 +1,114 @@
+import {fold, initialsOf} from './fold';
+
+/** Longer queries are cut here, and the search field takes no more. */
+export const MAX_QUERY_LENGTH = 60;
+
+/** One way to spell a typed word, folded. */
+export type Spelling = {
+  text: string;
+  /** Set when consonants stand for syllables: what to find among initials. */
+  initials: string | null;
+  pattern: RegExp;
+};
+
+/** A typed word. Text matches it by holding any one of its spellings. */
+export type Term = Spelling[];
+
+/** Keyboards join these when two consonants are typed in a row. */
+const PAIRS: Record<string, string> = {
+  ㄳ: 'ㄱㅅ',
+  ㄵ: 'ㄴㅈ',
+  ㄶ: 'ㄴㅎ',
+  ㄺ: 'ㄹㄱ',
+  ㄻ: 'ㄹㅁ',
+  ㄼ: 'ㄹㅂ',
+  ㄽ: 'ㄹㅅ',
+  ㄾ: 'ㄹㅌ',
+  ㄿ: 'ㄹㅍ',
+  ㅀ: 'ㄹㅎ',
+  ㅄ: 'ㅂㅅ',
+};
+
+/** The final consonants, in Unicode's order. */
+const FINALS = [...'ㄱㄲㄳㄴㄵㄶㄷㄹㄺㄻㄼㄽㄾㄿㅀㅁㅂㅄㅅㅆㅇㅈㅊㅋㅌㅍㅎ'];
+
+function asFinal(letter: string): string {
+  return String.fromCharCode(0x11a8 + FINALS.indexOf(letter));
+}
+
+/** What a word's last letter can still turn into with the next key. */
+const NEXT_KEY = new Map<string, string[]>([
+  [fold('ㅗ'), [...fold('ㅘㅙㅚ')]],
+  [fold('ㅜ'), [...fold('ㅝㅞㅟ')]],
+  [fold('ㅡ'), [fold('ㅢ')]],
+  ...FINALS.map((letter): [string, string[]] => {
+    const [stays, moves] = PAIRS[letter] ?? '';
+    const moved = stays && moves ? asFinal(stays) + fold(moves) : fold(letter);
+    const grown = FINALS.filter(pair => PAIRS[pair]?.startsWith(letter));
+    return [asFinal(letter), [moved, ...grown.map(asFinal)]];
+  }),
+]);
+
+const ORDINAL = fold('제');
+const ORDINAL_BEFORE_DIGIT = new RegExp(`${ORDINAL}(?=\\d)`, 'g');
+const ORDINAL_BEING_TYPED = new RegExp(`(${ORDINAL}|${fold('ㅈ')})$`);
+const BARE_INITIAL = /[\u1100-\u1112](?![\u1161-\u1175])/g;
+
+/** 한남3 and 한남제3 are the same zone, as are 행신II-1 and 행신2-1. */
+function numberings(word: string): string[] {
+  return [
+    word,
+    word.replace(ORDINAL_BEFORE_DIGIT, ''),
+    word.replace(/([\u1161-\u11c2])(?=\d)/, `$1${ORDINAL}`),
+    word.replace(
+      /([\u1161-\u11c2])(i{1,3})(?![a-z])/,
+      (_, before: string, ones: string) => before + ones.length,
+    ),
+  ];
+}
+
+function completions(word: string, followsAWord: boolean): string[] {
+  const stem = word.slice(0, -1);
+  const next = NEXT_KEY.get(word.slice(-1)) ?? [];
+  const words = [word, ...next.map(ending => stem + ending)];
+  const numbered = words.flatMap(text => {
+    const before = text.replace(ORDINAL_BEING_TYPED, '');
+    if (before === text) return [];
+    if (before === '') return followsAWord ? [...'123456789'] : [];
+    return [...'123456789'].map(digit => before + digit);
+  });
+  return [...words, ...numbered];
+}
+
+function spell(text: string): Spelling {
+  const source = text
+    .replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')
+    .replace(BARE_INITIAL, '$&[\\u1161-\\u11c2]*');
+  const firstBare = text.search(BARE_INITIAL);
+  const abbreviated = firstBare >= 0 && firstBare < text.length - 1;
+  return {
+    text,
+    initials: abbreviated ? initialsOf(text) : null,
+    pattern: new RegExp(source),
+  };
+}
+
+export function parseTerms(query: string): Term[] {
+  const typed = query.normalize('NFC').slice(0, MAX_QUERY_LENGTH);
+  const words = typed
+    .replace(/[ㄳ-ㅄ]/g, letter => PAIRS[letter] ?? letter)
+    // The dots of a half-typed vowel on the Cheonjiin keypad.
+    .replace(/[\u318d\u119e\u11a2]+$/, '')
+    .split(/\s+/)
+    .map(fold)
+    .filter(word => word !== '');
+  const stillTyping = !/\s$/.test(typed);
+
+  return words.map((word, index) => {
+    const forms =
+      stillTyping && index === words.length - 1
+        ? numberings(word).flatMap(form => completions(form, index > 0))
+        : numberings(word);
+    return [...new Set(forms)].map(spell);
+  });
+}
