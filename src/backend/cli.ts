@@ -1,12 +1,15 @@
 import {Command} from 'commander';
 
 import {description, version} from '../../package.json';
+import {register as serve} from './commands/serve';
 import {describeFailure} from './failure';
 
 const program = new Command('redevmap')
   .description(description)
   .version(version)
   .showHelpAfterError('Add --help to see the options.');
+
+serve(program);
 
 // `redevmap geocode | head` closes the pipe early, which is no failure.
 process.stdout.on('error', (error: NodeJS.ErrnoException) => {

@@ -1,5 +1,7 @@
 import {performance} from 'node:perf_hooks';
 
+export type Log = (message: string) => void;
+
 export type Progress = {
   /** Counts finished items. Cheap enough to call once per row. */
   tick(count?: number): void;

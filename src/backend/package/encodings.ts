@@ -2,7 +2,7 @@ import {createHash} from 'node:crypto';
 import {promisify} from 'node:util';
 import {brotliCompress, constants, gzip} from 'node:zlib';
 
-/** The ending that each encoding adds to a file's name. */
+/** The ending that each encoding adds to a file's name, smallest first. */
 export const SUFFIXES = {br: '.br', gzip: '.gz', identity: ''} as const;
 
 export type Encoding = keyof typeof SUFFIXES;

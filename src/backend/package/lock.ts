@@ -4,14 +4,13 @@ import {setTimeout as sleep} from 'node:timers/promises';
 import lockfile from 'proper-lockfile';
 
 import {OperatorError} from '../errors';
+import type {Log} from '../progress';
 import {privatePath} from './layout';
 
 /** How long a holder on another machine may be silent before it counts as dead. */
 const STALE_MS = 60_000;
 const POLL_MS = 100;
 const WAIT_MINUTES = 30;
-
-export type Log = (message: string) => void;
 
 /**
  * Runs `job` while no other process runs one under the same `name`, waiting for

@@ -5,9 +5,10 @@ import {type Dataset, DATASETS} from '../../domain/dataset';
 import type {ManifestEntry} from '../../domain/manifest';
 import type {Outlines} from '../../domain/outlines';
 import type {Project} from '../../domain/project';
+import type {Log} from '../progress';
 import {commit, wrongKind} from './commit';
 import {type Kind, publicPath} from './layout';
-import {type Log, withLock} from './lock';
+import {withLock} from './lock';
 import {emptyRelease, manifestOf, readRelease, type Release} from './release';
 import {readStored, stateName, store} from './store';
 
