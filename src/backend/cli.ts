@@ -1,6 +1,7 @@
 import {Command} from 'commander';
 
 import {description, version} from '../../package.json';
+import {register as geocode} from './commands/geocode';
 import {register as serve} from './commands/serve';
 import {describeFailure} from './failure';
 
@@ -9,6 +10,7 @@ const program = new Command('redevmap')
   .version(version)
   .showHelpAfterError('Add --help to see the options.');
 
+geocode(program);
 serve(program);
 
 // `redevmap geocode | head` closes the pipe early, which is no failure.

@@ -1,0 +1,104 @@
+import type {Sigungu} from '../address/sigungu';
+import {PointTable} from '../points/pointTable';
+import type {Shape} from '../points/shape';
+
+/** A legal dong, ri, eup or myeon. Lots are numbered within a dong or ri. */
+export type Area = {
+  district: string;
+  /** One, unless the city has no gu or the dong is split between two. */
+  gus: Set<string>;
+  /** The eup or myeon of a ri, else empty. */
+  town: string;
+  /** Empty if only a cadastre knows the area, by its code. */
+  name: string;
+  shape?: Shape;
+  points: PointTable;
+};
+
+export type Road = {
+  district: string;
+  gus: Set<string>;
+  name: string;
+  points: PointTable;
+};
+
+/** An administrative dong: an office's territory, with no lots of its own. */
+export type AdminDong = {district: string; name: string; shape: Shape};
+
+export const isTown = (name: string): boolean => /[읍면]$/.test(name);
+
+/** A myeon keeps its ris and their lots when it is promoted to an eup. */
+export const townKey = (name: string): string => name.replace(/읍$/, '면');
+
+/** Files spell the dot in 상계3·4동 and 4·19로 in several ways. */
+export const nameKey = (name: string): string =>
+  townKey(name.replace(/[ ·.,ㆍ]/g, ''));
+
+/** Things by name, where several districts can use one name. */
+export class NameIndex<Item> {
+  private readonly items = new Map<string, Item[]>();
+
+  add(name: string, item: Item): Item {
+    const key = nameKey(name);
+    this.items.set(key, [...(this.items.get(key) ?? []), item]);
+    return item;
+  }
+
+  get(name: string): Item[] {
+    return this.items.get(nameKey(name)) ?? [];
+  }
+}
+
+/** Every place that the reference data names, merged across its files. */
+export class Gazetteer {
+  readonly areas: Area[] = [];
+  readonly areasByName = new NameIndex<Area>();
+  /** Former codes included. */
+  readonly areasByCode = new Map<string, Area>();
+  /** Names no longer in use, with the area that each one became. */
+  readonly formerNames = new NameIndex<{town: string; area: Area}>();
+  readonly adminDongs = new NameIndex<AdminDong>();
+  readonly roads = new NameIndex<Road>();
+  readonly districtShapes = new Map<string, Shape>();
+
+  /** `fullName` is `청운동`, `소흘읍` or `소흘읍 이가팔리`. */
+  findArea(district: string, fullName: string): Area | undefined {
+    const {town, name} = splitName(fullName);
+    return this.areasByName
+      .get(name)
+      .find(a => a.district === district && townKey(a.town) === townKey(town));
+  }
+
+  /** Finds the area or makes it. The first spelling of its name stays. */
+  ensureArea({district, gu}: Sigungu, fullName: string): Area {
+    let area = fullName ? this.findArea(district, fullName) : undefined;
+    if (!area) {
+      const points = new PointTable();
+      area = {district, gus: new Set(), ...splitName(fullName), points};
+      this.areas.push(area);
+      if (fullName) this.areasByName.add(area.name, area);
+    }
+    // A boundary file's gu is newer than any other file's.
+    if (gu && !area.shape) area.gus.add(gu);
+    return area;
+  }
+
+  ensureRoad({district, gu}: Sigungu, name: string): Road {
+    const road =
+      this.roads.get(name).find(each => each.district === district) ??
+      this.roads.add(name, {
+        district,
+        gus: new Set(),
+        name: name.replaceAll(' ', ''),
+        points: new PointTable(),
+      });
+    if (gu) road.gus.add(gu);
+    return road;
+  }
+}
+
+export function splitName(fullName: string): {town: string; name: string} {
+  const words = fullName.trim().split(/\s+/);
+  const town = words.length > 1 && isTown(words[0]!) ? words.shift()! : '';
+  return {town, name: words.join('')};
+}

@@ -1,0 +1,110 @@
+import type {Sigungu} from '../address/sigungu';
+import {type Area, type Gazetteer, isTown, splitName} from './gazetteer';
+
+/** A row of the national table of legal dong codes. */
+export type LegalCode = Sigungu & {
+  code: string;
+  fullName: string;
+  created: string;
+  /** Empty while the code is in use. */
+  abolished: string;
+  previousCode: string;
+};
+
+const stemOf = (name: string) => name.slice(0, -1);
+const only = <Item>(items: Item[]) =>
+  items.length === 1 ? items[0] : undefined;
+
+/**
+ * Adds the table's codes, and links each former name to today's area where the
+ * lots came along: a renaming or a promotion, but never a merger, which
+ * renumbers them.
+ */
+export function addLegalCodes(gazetteer: Gazetteer, rows: LegalCode[]): void {
+  const live = rows.filter(row => !row.abolished);
+  const link = (row: LegalCode, area: Area) => {
+    if (!gazetteer.areasByCode.has(row.code)) {
+      gazetteer.areasByCode.set(row.code, area);
+    }
+    if (gazetteer.findArea(row.district, row.fullName) === area) return;
+    const {town, name} = splitName(row.fullName);
+    gazetteer.formerNames.add(name, {town, area});
+  };
+
+  const renamed = renamedSinceTable(gazetteer, live);
+  for (const row of live) {
+    link(row, renamed.get(row) ?? gazetteer.ensureArea(row, row.fullName));
+  }
+
+  const byDistrict = new Map<string, LegalCode[]>();
+  for (const row of rows) {
+    const siblings = byDistrict.get(row.district) ?? [];
+    byDistrict.set(row.district, siblings);
+    siblings.push(row);
+  }
+  // Newest first, so that a chain of changes ends at an area already linked.
+  const abolished = rows
+    .filter(row => row.abolished)
+    .sort((a, b) => b.abolished.localeCompare(a.abolished));
+  for (const row of abolished) {
+    const area =
+      gazetteer.findArea(row.district, row.fullName) ??
+      gazetteer.areasByCode.get(
+        successorOf(row, byDistrict.get(row.district)!)?.code ?? '',
+      );
+    if (area) link(row, area);
+  }
+}
+
+/** Boundaries can be newer than the table: one name left and one arrived. */
+function renamedSinceTable(
+  gazetteer: Gazetteer,
+  live: LegalCode[],
+): Map<LegalCode, Area> {
+  const listed = live.map(row =>
+    gazetteer.findArea(row.district, row.fullName),
+  );
+  const known = new Set(listed);
+  const arrived = gazetteer.areas.filter(a => a.shape && !known.has(a));
+  const renamed = new Map<LegalCode, Area>();
+  for (const area of arrived) {
+    const isSibling = (district: string, town: string) =>
+      district === area.district && town === area.town;
+    const left = live.filter(
+      (row, at) =>
+        !listed[at] && isSibling(row.district, splitName(row.fullName).town),
+    );
+    const rivals = arrived.filter(a => isSibling(a.district, a.town));
+    if (left.length === 1 && rivals.length === 1) renamed.set(left[0]!, area);
+  }
+  return renamed;
+}
+
+const DAY_MS = 86_400_000;
+
+function successorOf(
+  row: LegalCode,
+  siblings: LegalCode[],
+): LegalCode | undefined {
+  const {name} = splitName(row.fullName);
+  const ended = Date.parse(row.abolished);
+  const isSameKind = (other: LegalCode) =>
+    isTown(other.fullName) === isTown(name);
+  // The table dates some changes a day apart on their two sides.
+  const born = siblings.filter(
+    other =>
+      other !== row &&
+      other.created >= row.abolished &&
+      isSameKind(other) &&
+      Date.parse(other.created) - ended <= DAY_MS,
+  );
+  const gone = () =>
+    siblings.filter(o => o.abolished === row.abolished && isSameKind(o));
+  return (
+    only(born.filter(other => other.previousCode === row.code)) ??
+    only(
+      born.filter(o => stemOf(splitName(o.fullName).name) === stemOf(name)),
+    ) ??
+    (born.length === 1 && gone().length === 1 ? born[0] : undefined)
+  );
+}

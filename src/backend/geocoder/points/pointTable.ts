@@ -1,0 +1,79 @@
+import type {Point} from '../../../domain/geo';
+import type {LotNumber} from '../address/lotNumber';
+
+export type NumberedPoint = Point & {
+  number: LotNumber;
+  /** From the cadastre, so beyond doubt. */
+  surveyed: boolean;
+};
+
+const FIELDS = 3;
+const MICRO = 1e6;
+
+/**
+ * The lots of one dong, or the buildings of one road, in order of number. A
+ * province has millions, so each takes twelve bytes.
+ */
+export class PointTable {
+  size = 0;
+  /** Number and source, latitude, longitude; the last two in microdegrees. */
+  private cells = new Int32Array(4 * FIELDS);
+  private sorted = true;
+
+  add(number: LotNumber, {lat, lng}: Point, surveyed = false): void {
+    const at = this.size++ * FIELDS;
+    if (at === this.cells.length) {
+      const grown = new Int32Array(Math.ceil(this.size * 1.5) * FIELDS);
+      grown.set(this.cells);
+      this.cells = grown;
+    }
+    // Of two points for one lot, the surveyed one sorts first.
+    const key = number * 2 + (surveyed ? 0 : 1);
+    if (at > 0 && key < this.cells[at - FIELDS]!) this.sorted = false;
+    this.cells[at] = key;
+    this.cells[at + 1] = Math.round(lat * MICRO);
+    this.cells[at + 2] = Math.round(lng * MICRO);
+  }
+
+  /** Undefined past either end. */
+  at(index: number): NumberedPoint | undefined {
+    if (index < 0 || index >= this.size) return undefined;
+    const cells = this.ordered();
+    const key = cells[index * FIELDS]!;
+    return {
+      number: key >> 1,
+      surveyed: (key & 1) === 0,
+      lat: cells[index * FIELDS + 1]! / MICRO,
+      lng: cells[index * FIELDS + 2]! / MICRO,
+    };
+  }
+
+  /** The index of the first point whose number is not below `number`. */
+  search(number: LotNumber): number {
+    const cells = this.ordered();
+    let [low, high] = [0, this.size];
+    while (low < high) {
+      const middle = (low + high) >> 1;
+      if (cells[middle * FIELDS]! >> 1 < number) low = middle + 1;
+      else high = middle;
+    }
+    return low;
+  }
+
+  *[Symbol.iterator](): Generator<NumberedPoint> {
+    for (let index = 0; index < this.size; index++) yield this.at(index)!;
+  }
+
+  private ordered(): Int32Array {
+    if (this.sorted) return this.cells;
+    const {cells} = this;
+    const order = Array.from({length: this.size}, (_, row) => row * FIELDS);
+    order.sort((a, b) => cells[a]! - cells[b]!);
+    this.cells = new Int32Array(this.size * FIELDS);
+    for (let at = 0; at < this.cells.length; at++) {
+      this.cells[at] = cells[order[Math.floor(at / FIELDS)]! + (at % FIELDS)]!;
+    }
+    this.sorted = true;
+    return this.cells;
+  }
+}

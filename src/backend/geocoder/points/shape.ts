@@ -1,0 +1,72 @@
+import {type Bounds, type Point, withinBounds} from '../../../domain/geo';
+import type {Ring} from '../../parcels';
+import {crossingsAt, innerPoint} from '../../parcels/innerPoint';
+import {closestOnSegment, metresApart} from './plane';
+
+/** A boundary in WGS84. Its rings are outlines and holes alike. */
+export class Shape {
+  readonly bounds: Bounds = [Infinity, Infinity, -Infinity, -Infinity];
+  private middle?: Point;
+
+  constructor(readonly rings: Ring[]) {
+    const {bounds} = this;
+    for (const ring of rings) {
+      for (let at = 0; at < ring.length; at += 2) {
+        bounds[0] = Math.min(bounds[0], ring[at]!);
+        bounds[1] = Math.min(bounds[1], ring[at + 1]!);
+        bounds[2] = Math.max(bounds[2], ring[at]!);
+        bounds[3] = Math.max(bounds[3], ring[at + 1]!);
+      }
+    }
+  }
+
+  /** Always inside, even where the shape is bent. */
+  get centre(): Point {
+    if (this.middle) return this.middle;
+    const [lng, lat] = innerPoint(this.rings);
+    return (this.middle = {lat, lng});
+  }
+
+  contains(point: Point): boolean {
+    if (!withinBounds(point, this.bounds)) return false;
+    const crossings = crossingsAt(this.rings, point.lat);
+    return crossings.findIndex(lng => lng > point.lng) % 2 === 1;
+  }
+
+  closestOnEdge(point: Point): Point {
+    let best = point;
+    let least = Infinity;
+    for (const ring of this.rings) {
+      let from = {lat: ring.at(-1)!, lng: ring.at(-2)!};
+      for (let at = 0; at < ring.length; at += 2) {
+        const to = {lat: ring[at + 1]!, lng: ring[at]!};
+        const closest = closestOnSegment(point, from, to);
+        const metres = metresApart(point, closest);
+        if (metres < least) [best, least] = [closest, metres];
+        from = to;
+      }
+    }
+    return best;
+  }
+
+  /** True inside, and up to `metres` outside. */
+  reaches(point: Point, metres: number): boolean {
+    const [west, south, east, north] = this.bounds;
+    const boxed = {
+      lat: Math.min(north, Math.max(south, point.lat)),
+      lng: Math.min(east, Math.max(west, point.lng)),
+    };
+    return (
+      metresApart(point, boxed) <= metres &&
+      (this.contains(point) ||
+        metresApart(point, this.closestOnEdge(point)) <= metres)
+    );
+  }
+
+  /** A dong or a city can come as several features, one for each gu. */
+  static join(a: Shape | undefined, b: Shape): Shape {
+    return a && !a.contains(b.centre)
+      ? new Shape([...a.rings, ...b.rings])
+      : (a ?? b);
+  }
+}
