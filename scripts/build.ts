@@ -1,0 +1,69 @@
+import {build} from 'esbuild';
+import {readdirSync, readFileSync, writeFileSync} from 'node:fs';
+import {join, resolve} from 'node:path';
+
+import {encode, SUFFIXES} from '../src/backend/package/encodings';
+import {prune} from '../src/backend/package/store';
+import {buildIfChanged} from './buildIfChanged';
+import {ROOT, runStep} from './ensureInstalled.js';
+
+const COMMON_INPUTS = [
+  'package.json',
+  'package-lock.json',
+  'scripts',
+  'src/domain',
+];
+const WEB = 'dist/web';
+const COMPRESSIBLE = /\.(html|m?js|css|json|svg|ttf|ico)$/;
+
+async function buildCli(): Promise<void> {
+  const {metafile} = await build({
+    absWorkingDir: ROOT,
+    entryPoints: {
+      cli: 'src/backend/cli.ts',
+      tileWorker: 'src/backend/tiles/tileWorker.ts',
+    },
+    outdir: 'dist',
+    bundle: true,
+    // A command loads only the chunks, and so the libraries, that it uses.
+    splitting: true,
+    packages: 'external',
+    platform: 'node',
+    target: 'node20',
+    format: 'esm',
+    charset: 'utf8',
+    metafile: true,
+  });
+  const wanted = [WEB, ...Object.keys(metafile.outputs)].map(path =>
+    resolve(path),
+  );
+  await prune(resolve('dist'), path => wanted.includes(path));
+}
+
+async function buildWeb(): Promise<void> {
+  console.error('Building the app for the browser. This takes about a minute.');
+  runStep('npm', ['run', '-s', 'build:web']);
+  await Promise.all(
+    readdirSync(WEB, {recursive: true, encoding: 'utf8'})
+      .filter(name => COMPRESSIBLE.test(name))
+      .map(async name => {
+        const path = join(WEB, name);
+        const {br, gzip} = await encode(readFileSync(path));
+        writeFileSync(path + SUFFIXES.br, br);
+        writeFileSync(path + SUFFIXES.gzip, gzip);
+      }),
+  );
+}
+
+process.chdir(ROOT);
+await buildIfChanged(
+  {inputs: [...COMMON_INPUTS, 'src/backend'], stamp: 'dist/.inputs'},
+  buildCli,
+);
+await buildIfChanged(
+  {
+    inputs: [...COMMON_INPUTS, 'src/frontend', 'messages'],
+    stamp: `${WEB}/.inputs`,
+  },
+  buildWeb,
+);
