@@ -19,7 +19,7 @@ export function wrongKind(outDir: string, held: Kind): OperatorError {
  * already, and its serial still be that of the release it was derived from.
  */
 export async function commit(outDir: string, next: Release): Promise<Release> {
-  if ((readRelease(outDir)?.serial ?? 0) !== next.serial) {
+  if (serialOf(outDir) !== next.serial) {
     throw new OperatorError(
       `Another process published to ${outDir} meanwhile, so this run published nothing. Run it again.`,
     );
@@ -27,6 +27,11 @@ export async function commit(outDir: string, next: Release): Promise<Release> {
   const release = {...next, serial: next.serial + 1};
   writeFileAtomic.sync(releasePath(outDir), JSON.stringify(release));
   await mirror(outDir, release);
-  await pruneStore(outDir, release);
+  // Had the lock been lost by now, this would delete the next release's files.
+  if (serialOf(outDir) === release.serial) await pruneStore(outDir, release);
   return release;
+}
+
+function serialOf(outDir: string): number {
+  return readRelease(outDir)?.serial ?? 0;
 }

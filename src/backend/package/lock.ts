@@ -63,7 +63,8 @@ async function tryLock(path: string): Promise<(() => Promise<void>) | null> {
     return async () => {
       if (lost) return;
       rmSync(holderFile, {force: true});
-      await unlock();
+      // A lock left behind goes stale, and must not hide the job's own result.
+      await unlock().catch(() => {});
     };
   } catch (error) {
     if ((error as NodeJS.ErrnoException).code === 'ELOCKED') return null;
