@@ -3,7 +3,9 @@ import {Command} from 'commander';
 
 import {description, version} from '../../package.json';
 import {register as geocode} from './commands/geocode';
+import {register as sample} from './commands/sample';
 import {register as serve} from './commands/serve';
+import {register as standIn} from './commands/standIn';
 import {describeFailure} from './failure';
 
 const program = new Command('redevmap')
@@ -13,6 +15,8 @@ const program = new Command('redevmap')
 
 geocode(program);
 serve(program);
+sample(program);
+standIn(program);
 
 // `redevmap geocode | head` closes the pipe early, which is no failure.
 process.stdout.on('error', (error: NodeJS.ErrnoException) => {
