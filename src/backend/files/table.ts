@@ -21,12 +21,6 @@ export type Row<Field extends string> = Record<Field, string> & {
 
 const hasText = (cell: string) => cell.trim() !== '';
 
-/** Rates a reading of a file by how many of the shapes' columns it finds. */
-export function countColumns(shapes: Shape<string>[], grid: Grid): number {
-  const found = shapes.map(shape => findHeader(grid, shape)?.indexes ?? {});
-  return Math.max(...found.map(indexes => Object.keys(indexes).length));
-}
-
 /** The rows below a header, without empty rows and repeats of the header. */
 export function pickRows<Field extends string>(
   grid: Grid,
@@ -68,8 +62,9 @@ export async function readTable<Field extends string>(
     const grids = isWorkbook(bytes)
       ? await parseWorkbook(bytes)
       : [
-          parseCsv(decodeText(bytes).normalize('NFC'), head =>
-            countColumns([shape], head),
+          parseCsv(
+            decodeText(bytes).normalize('NFC'),
+            head => Object.keys(findHeader(head, shape)?.indexes ?? {}).length,
           ),
         ];
     let missing: readonly Field[] = shape.required;
