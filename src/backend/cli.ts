@@ -6,6 +6,7 @@ import {register as geocode} from './commands/geocode';
 import {register as sample} from './commands/sample';
 import {register as serve} from './commands/serve';
 import {register as standIn} from './commands/standIn';
+import {register as sync} from './commands/sync';
 import {describeFailure} from './failure';
 
 const program = new Command('redevmap')
@@ -13,6 +14,7 @@ const program = new Command('redevmap')
   .version(version)
   .showHelpAfterError('Add --help to see the options.');
 
+sync(program);
 geocode(program);
 serve(program);
 sample(program);

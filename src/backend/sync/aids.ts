@@ -1,0 +1,44 @@
+import type {Outlines} from '../../domain/outlines';
+import {OperatorError} from '../errors';
+import {type Geocoder, loadGeocoder} from '../geocoder';
+import {buildOutlines} from '../outlines';
+import {type Correction, readCorrections} from './corrections';
+import {NO_GEOCODER} from './place';
+
+/** What the data folder adds to the feeds. */
+export type Aids = {
+  geocoder: Geocoder;
+  corrections: Correction[];
+  outlines: Outlines | null;
+  /** Why an aid could not be had, by its name. */
+  failures: Map<string, string>;
+};
+
+const NO_FOLDER =
+  'Zones cannot be placed without a data folder. Download the cadastre (연속지적도형정보, AL_D002) for Seoul and Gyeonggi from www.vworld.kr into DIR/parcels, and pass --data DIR. docs/geocoding.md lists the other files that help.';
+
+export async function loadAids(dataDir: string | undefined): Promise<Aids> {
+  const failures = new Map<string, string>();
+  if (!dataDir) failures.set('reference', NO_FOLDER);
+
+  async function load<T>(
+    name: string,
+    read: (dataDir: string) => Promise<T>,
+    fallback: T,
+  ): Promise<T> {
+    try {
+      return dataDir ? await read(dataDir) : fallback;
+    } catch (error) {
+      if (!(error instanceof OperatorError)) throw error;
+      failures.set(name, error.message);
+      return fallback;
+    }
+  }
+
+  const [geocoder, corrections, outlines] = await Promise.all([
+    load('reference', loadGeocoder, NO_GEOCODER),
+    load('corrections', readCorrections, []),
+    load('outlines', buildOutlines, null),
+  ]);
+  return {geocoder, corrections, outlines, failures};
+}

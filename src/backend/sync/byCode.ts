@@ -1,0 +1,51 @@
+import limit from 'p-limit';
+
+import {messageOf} from '../errors';
+import {startProgress} from '../progress';
+import {CALLS_AT_ONCE} from '../providers/paging';
+import type {Notes} from './report';
+
+export const REUSE_DAYS = 7;
+const GIVE_UP_AFTER = 8;
+
+/** For each code, when it was fetched and what came. */
+export type Answers<T> = Map<string, [fetchedAt: number, records: T[]]>;
+
+/**
+ * Asks for each code whose answer is missing or old, a few at a time. One that
+ * fails keeps its old answer, and a run of failures ends the asking.
+ */
+export async function refreshAnswers<T>(
+  answers: Answers<T>,
+  codes: string[],
+  {title, ask}: {title: string; ask(code: string): Promise<T[]>},
+  notes: Notes,
+): Promise<void> {
+  const now = Date.now();
+  const fetchedAt = (code: string) => answers.get(code)?.[0] ?? 0;
+  const due = codes
+    .filter(code => Math.abs(now - fetchedAt(code)) >= REUSE_DAYS * 86_400_000)
+    .sort((a, b) => fetchedAt(a) - fetchedAt(b));
+  const progress = startProgress(title, due.length);
+  let [fetched, failuresInARow, cause] = [0, 0, ''];
+
+  const refresh = async (code: string) => {
+    if (failuresInARow >= GIVE_UP_AFTER) return;
+    try {
+      answers.set(code, [now, await ask(code)]);
+      [fetched, failuresInARow] = [fetched + 1, 0];
+    } catch (error) {
+      failuresInARow++;
+      cause ||= messageOf(error);
+    }
+    progress.tick();
+  };
+  const queue = limit(CALLS_AT_ONCE);
+  await Promise.all(due.map(code => queue(refresh, code)));
+  progress.done();
+  if (cause) {
+    notes.problems.push(
+      `${cause} The last known values of ${title} stand in for ${due.length - fetched} projects.`,
+    );
+  }
+}

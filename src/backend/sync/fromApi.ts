@@ -1,0 +1,43 @@
+import {messageOf, OperatorError} from '../errors';
+import type {Table} from '../feeds/feed';
+import {NoSuchService} from '../providers/answer';
+import type {Connection} from '../providers/connection';
+import {requestAll} from '../providers/paging';
+import {PAGE_SIZE} from '../providers/provider';
+import {joinParts, partOf, readPart, type Source} from './part';
+import type {Notes} from './report';
+
+export function apiSource(
+  connection: Connection,
+  mainTable: Table<unknown> | undefined,
+  notes: Notes,
+): Source {
+  async function request<T>(table: Table<T>, filter?: string): Promise<T[]> {
+    const {service, format} = table;
+    const origin = filter ? `${service} for ${filter}` : service;
+    try {
+      const pages = await requestAll(
+        connection,
+        {service, format, filter},
+        (answer, page) => partOf(answer.grid, table, (page - 1) * PAGE_SIZE),
+      );
+      return readPart(joinParts(pages), table, origin, notes);
+    } catch (cause) {
+      const message = `Cannot use the answer of ${origin}: ${messageOf(cause)}.`;
+      throw new OperatorError(message, {cause});
+    }
+  }
+
+  return {
+    readFor: request,
+    async read(table) {
+      try {
+        return [{origin: table.service, records: await request(table)}];
+      } catch (error) {
+        const gone = (error as Error).cause instanceof NoSuchService;
+        if (gone && table !== mainTable) return null;
+        throw error;
+      }
+    },
+  };
+}
