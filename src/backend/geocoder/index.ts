@@ -1,10 +1,11 @@
-import {findDistrict} from '../../domain/districts';
 import type {Point} from '../../domain/geo';
 import type {Precision} from '../../domain/project';
-import {type Hint, parseAddress} from './address/parseAddress';
+import {type Address, type Hint, parseAddress} from './address/parseAddress';
 import {describeAddress, formatAddress} from './address/searchAddress';
-import {locateLot, locateSite} from './locate';
+import {locateAddress} from './locate/locateAddress';
+import type {Match} from './locate/match';
 import {Districts} from './places/districts';
+import type {Gazetteer} from './places/gazetteer';
 import {readReference} from './reference';
 
 export type {Hint} from './address/parseAddress';
@@ -28,37 +29,41 @@ export type Geocoder = {
 
 /** Throws an `OperatorError` if the folder has nothing to place with. */
 export async function loadGeocoder(dataDir: string): Promise<Geocoder> {
-  const gazetteer = await readReference(dataDir);
+  return createGeocoder(await readReference(dataDir));
+}
+
+export function createGeocoder(gazetteer: Gazetteer): Geocoder {
   const districts = new Districts(gazetteer);
   return {
     districtAt: point => districts.at(point),
     place(text, hint) {
       const address = parseAddress(text, hint);
-      const inScope = (district: string) =>
-        address.districts.length > 0
-          ? address.districts.includes(district)
-          : !address.sido || findDistrict(district)?.sido === address.sido;
-      const area = gazetteer.areasByCode.get(address.parcel?.code ?? '');
-      const match = area
-        ? locateLot({areas: [area]}, address.parcel?.lot)
-        : address.sites
-            .map(site => locateSite(gazetteer, site, inScope))
-            .find(each => each?.fix);
+      const match = locateAddress(gazetteer, address);
       const point =
-        match?.fix && districts.confine(match.fix, match.place.district);
+        match?.spot && districts.confine(match.spot, match.place.district);
       return {
         lat: point?.lat ?? null,
         lng: point?.lng ?? null,
-        precision: (point && match.fix?.precision) ?? null,
-        district: match?.place.district ?? address.districts[0] ?? null,
-        searchAddress: match
-          ? formatAddress({
-              ...match.place,
-              gu: [...match.place.gus][0],
-              number: match.number,
-            })
-          : describeAddress(address),
+        precision: (point && match.spot?.precision) ?? null,
+        district: match?.place.district ?? soleDistrict(address),
+        searchAddress: searchAddressOf(address, match),
       };
     },
   };
+}
+
+function soleDistrict({districts}: Address): string | null {
+  return districts.length === 1 ? districts[0]! : null;
+}
+
+function searchAddressOf(address: Address, match?: Match): string | null {
+  if (!match?.place.name) return describeAddress(address);
+  // An outside map may well know a road that the reference lacks.
+  if (!match.number && address.sites[0]?.number && address.districts[0]) {
+    return describeAddress(address);
+  }
+  const {district, gus, town, name} = match.place;
+  const [sole, second] = gus;
+  const gu = gus.has(address.gu ?? '') ? address.gu : second ? '' : sole;
+  return formatAddress({...match, district, gu, town, name});
 }

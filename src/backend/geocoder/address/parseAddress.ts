@@ -1,3 +1,4 @@
+import {findDistrict} from '../../../domain/districts';
 import {type LotNumber, splitPnu} from './lotNumber';
 import {parseRegion, type Region} from './parseRegion';
 import {parseNumber, parseSite, type Site} from './parseSite';
@@ -36,11 +37,11 @@ export function parseAddress(text: string, hint: Hint = {}): Address {
   });
   const whole = plain.replace(/ +/g, ' ').trim() || (notes.shift() ?? '');
   const region = parseRegion(whole);
+  if (region.districts.length === 0 && !region.outside) {
+    Object.assign(region, impliedRegion(region, notes, hint));
+  }
   if (region.outside) {
     return {...region, districts: [], rest: whole, sites: [], others: []};
-  }
-  if (region.districts.length === 0 && hint.district) {
-    region.districts = parseRegion(tidy(hint.district)).districts;
   }
 
   const [first = '', ...listed] = region.rest.split(SEPARATOR);
@@ -54,6 +55,26 @@ export function parseAddress(text: string, hint: Hint = {}): Address {
     else sites.push(...sitesWithin(region, note.split(SEPARATOR)));
   }
   return {...region, sites, others: sitesWithin(region, listed)};
+}
+
+/** A city named late, as in `중동 12 (부산)`, else the hint's. */
+function impliedRegion(
+  {sido, rest}: Region,
+  notes: string[],
+  hint: Hint,
+): Partial<Region> {
+  const later = [rest.split(/[~/]/)[0], ...notes].join(' ').split(/[ ,]+/);
+  const named = later
+    .slice(1)
+    .filter(word => /^[가-힣]+$/.test(word))
+    .map(parseRegion)
+    .filter(word => word.outside || !word.rest);
+  if (named.some(word => word.outside)) return {outside: true};
+  const found = [parseRegion(tidy(hint.district ?? '')), ...named].find(
+    ({districts: [name]}) =>
+      name && (!sido || findDistrict(name)?.sido === sido),
+  );
+  return {districts: found?.districts ?? [], gu: found?.gu};
 }
 
 function sitesWithin({districts}: Region, parts: string[]): Site[] {

@@ -23,9 +23,9 @@ const isFull = (name: string) =>
 const FULL = NAMES.filter(isFull).join('|');
 const SHORT = NAMES.filter(name => !isFull(name)).join('|');
 
-// A short name also starts dongs and roads (구로동, 경기대로, 종로 1가, 종로 33).
+// These names also start other words: 서울시립대로, 구로동, 경기대로, 종로 1가.
 const REGION_NAME = new RegExp(
-  `^(?:(?:${FULL})(?![청민립]|로[ \\d]|[동리](?![가-힣]))` +
+  `^(?:(?:${FULL})(?!립|청(?:[로길역앞사]|(?![가-힣]))|[로동리](?![가-힣]))` +
     `|(?:${SHORT})(?=[ ,](?! ?\\d)|$|${FULL})` +
     `|(?:서울|경기)(?=${SHORT}))`,
 );
@@ -33,11 +33,12 @@ const REGION_NAME = new RegExp(
 const OTHER_PROVINCE =
   /^(?:(?:부산|대구|인천|대전|울산|세종|강원|충[북남]|전[북남]|경[북남]|제주)(?:[시도]|[ ,]|$)|(?:충청|전라|경상)[북남]?도|[가-힣]{2,4}?(?:광역시|직할시|통합특별시|특별자치))/;
 
-/** Gwangju the metropolis has gu; Gwangju in Gyeonggi has none. */
+/** Gwangju the metropolis has gu and no eup; Gwangju in Gyeonggi the reverse. */
+const BARE_GWANGJU = /^광주 (?![가-힣]+[읍면])/;
 const METROPOLITAN_GU = /^(?:[동서남북]|광산)구/;
 
 const UNKNOWN_CITY = /^[가-힣]{2,4}[시군](?:[ ,]|$)/;
-const UNKNOWN_GU = /^[가-힣]{1,4}구(?:[ ,]+|$)/;
+const UNKNOWN_GU = /^[가-힣]{1,4}(?<![입출지공가])구(?:[ ,]+|$)/;
 const PREAMBLE =
   /^(?:대한민국|(?:주소|위치|소재지) ?:|\d{5} |\d{3}-\d{3} |[ ,:])+/;
 
@@ -46,7 +47,9 @@ export function parseRegion(text: string): Region {
   const region: Region = {districts: [], outside: false, rest: ''};
   let rest = text.replace(PREAMBLE, '');
   for (;;) {
-    const name = REGION_NAME.exec(rest)?.[0];
+    const isUnclear =
+      !region.sido && !region.districts[0] && BARE_GWANGJU.test(rest);
+    const name = !isUnclear && REGION_NAME.exec(rest)?.[0];
     if (name) {
       note(region, name);
       rest = rest.slice(name.length).replace(/^[ ,]+/, '');
@@ -54,6 +57,7 @@ export function parseRegion(text: string): Region {
     }
     const [district] = region.districts;
     region.outside =
+      isUnclear ||
       OTHER_PROVINCE.test(rest) ||
       (district === '광주시' && METROPOLITAN_GU.test(rest)) ||
       (!district && UNKNOWN_CITY.test(rest)) ||

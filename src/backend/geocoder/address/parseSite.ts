@@ -13,10 +13,10 @@ export type Site = {
 
 // 우면동 is no myeon: a glued one needs a ri or a road after it.
 const TOWN =
-  /^[가-힣]{1,4}?[읍면](?= |$|[가-힣]+리(?:$|[ \d산일]))|^[가-힣]{2}[읍면](?=[가-힣]{2,}\d*[로길])/;
+  /^[가-힣]{1,4}?[읍면](?= |$|\d+(?![\d동])|[가-힣]+\d?리(?:$|[ \d산일]))|^[가-힣]{2}[읍면](?=[가-힣]{2,}\d*[로길])/;
 
 const ROAD_PART =
-  ' ?\\d+ ?(?:번 ?)?[가-힣]{0,2}길|\\d+(?:번|대)?로|(?<=로) [가-힣]+\\d*길|(?<=로)[가-힣]*길';
+  ' ?\\d+(?: ?번 ?[가-힣]?|[가-힣]{0,2})길|\\d+(?:번|대)?로|(?<=로) [가-힣]+\\d*길|(?<=로)[가-힣]*길';
 const DONG_PART =
   '(?<!동) ?\\d{1,2}(?:[·.,]\\d)*[동리]|\\d{1,2}동' +
   '| ?\\d(?:[·.,]\\d)*가동?(?=$|[^가-힣]|산|일[원대])';
@@ -26,7 +26,7 @@ const NAME = new RegExp(
 
 /** Glued to a name, these belong to the number or to nothing. */
 const GLUED =
-  /(?<=.[동리가])산(?= ?\d)|(?<=[로길])지하(?= ?\d)|(?<=.[동리가로길])(?:일원|일대)/;
+  /(?<=.[동리가])산(?= ?\d+(?![가-힣]?[\d길로동]))|(?<=[로길])지하(?= ?\d)|(?<=.[동리가로길])(?:일원|일대)/;
 
 const NUMBER =
   /^(산|지하)? ?(\d+)(?:(?:번지)?(?:-| ?의 ?)(\d+)| ?번지 ?(\d+) ?호)?(?!\d)/;
@@ -53,7 +53,7 @@ export function parseSite(text: string): Site {
   const site: Site = {town: TOWN.exec(text)?.[0], names: []};
   let rest = text.slice(site.town?.length).replace(GLUED, ' $&').trimStart();
   while (site.names.length < MAX_NAMES) {
-    const number = site.names.length > 0 && parseNumber(rest);
+    const number = (site.town ?? site.names[0]) && parseNumber(rest);
     if (number) return Object.assign(site, number);
     const name = NAME.exec(rest)?.[0];
     if (!name || FILLER.test(name)) break;

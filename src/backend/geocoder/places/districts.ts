@@ -28,10 +28,14 @@ export class Districts {
   }
 
   /** The point, moved in if it is just over the border. None if it is far. */
-  confine(point: Point, district: string): Point | undefined {
+  confine(
+    point: Point & {surveyed?: boolean},
+    district: string,
+  ): Point | undefined {
     const shape = this.gazetteer.districtShapes.get(district);
     const start = rounded(point);
-    if (!shape || shape.contains(start)) return start;
+    // The cadastre draws the true border, which the shape only simplifies.
+    if (!shape || point.surveyed || shape.contains(start)) return start;
     const edge = shape.closestOnEdge(point);
     const metres = metresApart(point, edge);
     if (metres > BORDER_SLACK_M) return undefined;

@@ -1,64 +1,68 @@
-import type {Shape} from '../points/shape';
-import {
-  type AdminDong,
-  type Area,
-  type Gazetteer,
-  isTown,
-  townKey,
-} from './gazetteer';
+import {type AdminDong, type Area, type Gazetteer, townKey} from './gazetteer';
+import {areasUnder} from './offices';
 
-/** What a name can mean, within one district. */
-export type Meaning = {
-  /** Likeliest first. Several only for an administrative dong. */
-  areas: Area[];
-  /** The administrative dong's boundary. */
-  within?: Shape;
-};
+/** An administrative dong, with the legal dongs that it covers. */
+export type Office = AdminDong & {areas: Area[]};
 
-type Query = {name: string; town?: string; inScope(district: string): boolean};
+/** One thing that a name can mean. It has an area, an office or both. */
+export type Meaning = {area?: Area; office?: Office};
+
+type Within = {includes(district: string): boolean};
+type Query = Within & {name: string; town?: string};
 
 /** Every reading of a name that is as good as the best. Two are ambiguous. */
 export function findAreas(gazetteer: Gazetteer, query: Query): Meaning[] {
-  const legal = findLegal(gazetteer, query);
-  if (legal.length > 0) return legal.map(area => ({areas: [area]}));
-
-  const parents = parentNames(query.name).flatMap(name =>
-    findLegal(gazetteer, {...query, name}),
-  );
-  const offices = gazetteer.adminDongs
-    .get(query.name.replace(/(?<=..)제(?=\d)/, ''))
-    .filter(office => query.inScope(office.district));
-  const districts = new Set([...parents, ...offices].map(a => a.district));
-  if (districts.size > 0) {
-    return [...districts].map(district => {
-      const office = offices.find(each => each.district === district);
-      const named = parents.filter(area => area.district === district);
-      const covered = office ? areasUnder(gazetteer, office) : [];
-      return {
-        areas: [...new Set([...named, ...covered])],
-        within: office?.shape,
-      };
-    });
+  for (const read of [asLegal, asAdministrative, asFormer, inAnotherTown]) {
+    const meanings = read(gazetteer, query);
+    if (meanings.length > 0) return meanings;
   }
-
-  const successors = gazetteer.formerNames
-    .get(query.name)
-    .filter(
-      ({town, area}) => query.inScope(area.district) && inTown(query, town),
-    )
-    .map(({area}) => area);
-  return [...new Set(successors)].map(area => ({areas: [area]}));
+  return [];
 }
 
-const inTown = (query: Query, town: string) =>
-  !query.town || townKey(query.town) === townKey(town);
+const isInTown = ({town}: Query, actual: string) =>
+  !town || townKey(town) === townKey(actual);
 
-function findLegal(gazetteer: Gazetteer, query: Query): Area[] {
-  const found = gazetteer.areasByName
+function asLegal({areasByName}: Gazetteer, query: Query): Meaning[] {
+  // Within an eup, 금곡동 is a slip for 금곡리 and not the dong across town.
+  const name = query.town ? query.name.replace(/동$/, '리') : query.name;
+  return areasByName
+    .get(name)
+    .filter(area => query.includes(area.district) && isInTown(query, area.town))
+    .map(area => ({area}));
+}
+
+function asAdministrative(gazetteer: Gazetteer, query: Query): Meaning[] {
+  const meanings = parentNames(query.name).flatMap(name =>
+    asLegal(gazetteer, {...query, name}),
+  );
+  const name = query.name.replace(/(?<=..)제(?=\d)/, '');
+  for (const dong of gazetteer.adminDongs.get(name)) {
+    if (!query.includes(dong.district)) continue;
+    const office = {...dong, areas: areasUnder(gazetteer, dong)};
+    const parent = meanings.find(({area}) => area?.district === dong.district);
+    if (parent) parent.office = office;
+    else meanings.push({office});
+  }
+  return meanings;
+}
+
+function asFormer({formerNames}: Gazetteer, query: Query): Meaning[] {
+  const areas = formerNames
     .get(query.name)
-    .filter(area => query.inScope(area.district));
-  // Only a ri lies in a town, and only some files say in which.
-  return found.filter(area => !area.town || inTown(query, area.town));
+    .filter(
+      ({area, town}) => query.includes(area.district) && isInTown(query, town),
+    )
+    .map(({area}) => area);
+  return [...new Set(areas)].map(area => ({area}));
+}
+
+/** Eups split and vanish, so a name counts under another eup of its city too. */
+function inAnotherTown(gazetteer: Gazetteer, query: Query): Meaning[] {
+  if (!query.town) return [];
+  const towns = gazetteer.townsByName.get(query.town);
+  return asLegal(gazetteer, {...query, town: undefined}).filter(({area}) =>
+    towns.some(district => district === area?.district),
+  );
 }
 
 /** The legal names that a numbered name may stand for: 철산동 for 철산2동. */
@@ -67,44 +71,20 @@ function parentNames(name: string): string[] {
   if (street) return ['동', '', '로'].map(end => `${street}${end}${ga}가`);
   const [, stem, kind] = /^(.+?)(?:[\d·.,]+|본)([동리])$/.exec(name) ?? [];
   if (!stem) return [];
-  // 창신제2동, but 홍제2동 and 목동2동.
-  return [...new Set([stem, stem.replace(/(?<=.)[제동]$/, '')])].map(
-    each => each + kind,
-  );
+  // 창신제2동 and 목동2동, but 홍제2동.
+  const stems = new Set([stem, stem.replace(/(?<=.)[제동]$/, '')]);
+  return [...stems].map(each => each + kind);
 }
 
-const SAMPLES_PER_SIDE = 16;
-/** Less than this is a sliver between two files' simplified borders. */
-const MIN_SHARE = 0.03;
-const overlaps = new WeakMap<AdminDong, Area[]>();
-
-/** The legal dongs that an office covers, largest share first. */
-function areasUnder(gazetteer: Gazetteer, office: AdminDong): Area[] {
-  const known = overlaps.get(office);
-  if (known) return known;
-  const [west, south, east, north] = office.shape.bounds;
-  const samples = Array.from({length: SAMPLES_PER_SIDE ** 2}, (_, index) => {
-    const row = Math.floor(index / SAMPLES_PER_SIDE) + 0.5;
-    const column = (index % SAMPLES_PER_SIDE) + 0.5;
-    return {
-      lat: south + ((north - south) * row) / SAMPLES_PER_SIDE,
-      lng: west + ((east - west) * column) / SAMPLES_PER_SIDE,
-    };
-  }).filter(point => office.shape.contains(point));
-
-  const areas = gazetteer.areas
-    .filter(area => area.district === office.district && !isTown(area.name))
-    .map(area => {
-      const {shape, points} = area;
-      const centre = shape?.centre ?? points.at(points.size >> 1);
-      const share =
-        samples.filter(point => shape?.contains(point)).length / samples.length;
-      const isInside = centre !== undefined && office.shape.contains(centre);
-      return {area, share: isInside ? Math.max(share, MIN_SHARE) : share};
-    })
-    .filter(({share}) => share >= MIN_SHARE)
-    .sort((a, b) => b.share - a.share)
-    .map(({area}) => area);
-  overlaps.set(office, areas);
-  return areas;
+/** An eup is too large to stand for an address, unless it is one ri. */
+export function soleRiOf(
+  gazetteer: Gazetteer,
+  town: string,
+  within: Within,
+): Area | undefined {
+  const [ri, second] = gazetteer.areasByTown
+    .get(town)
+    .filter(area => within.includes(area.district));
+  // Only boundaries show that the eup has no other ri.
+  return ri?.shape && !second ? ri : undefined;
 }

@@ -1,8 +1,9 @@
+import type {Point} from '../../../domain/geo';
 import type {Sigungu} from '../address/sigungu';
 import {PointTable} from '../points/pointTable';
 import type {Shape} from '../points/shape';
 
-/** A legal dong, ri, eup or myeon. Lots are numbered within a dong or ri. */
+/** A legal dong or ri: the area within which lots are numbered. */
 export type Area = {
   district: string;
   /** One, unless the city has no gu or the dong is split between two. */
@@ -23,7 +24,16 @@ export type Road = {
 };
 
 /** An administrative dong: an office's territory, with no lots of its own. */
-export type AdminDong = {district: string; name: string; shape: Shape};
+export type AdminDong = {
+  district: string;
+  gus: Set<string>;
+  name: string;
+  shape: Shape;
+};
+
+/** The middle of its boundary, else of its lots. */
+export const centreOf = (area: Area): Point | undefined =>
+  area.shape?.centre ?? area.points.middle();
 
 export const isTown = (name: string): boolean => /[읍면]$/.test(name);
 
@@ -40,12 +50,14 @@ export class NameIndex<Item> {
 
   add(name: string, item: Item): Item {
     const key = nameKey(name);
-    this.items.set(key, [...(this.items.get(key) ?? []), item]);
+    const items = this.items.get(key);
+    if (!items) this.items.set(key, [item]);
+    else if (!items.includes(item)) items.push(item);
     return item;
   }
 
   get(name: string): Item[] {
-    return this.items.get(nameKey(name)) ?? [];
+    return this.items.get(name) ?? this.items.get(nameKey(name)) ?? [];
   }
 }
 
@@ -53,6 +65,9 @@ export class NameIndex<Item> {
 export class Gazetteer {
   readonly areas: Area[] = [];
   readonly areasByName = new NameIndex<Area>();
+  readonly areasByTown = new NameIndex<Area>();
+  /** The district of each eup and myeon, former ones included. */
+  readonly townsByName = new NameIndex<string>();
   /** Former codes included. */
   readonly areasByCode = new Map<string, Area>();
   /** Names no longer in use, with the area that each one became. */
@@ -61,7 +76,7 @@ export class Gazetteer {
   readonly roads = new NameIndex<Road>();
   readonly districtShapes = new Map<string, Shape>();
 
-  /** `fullName` is `청운동`, `소흘읍` or `소흘읍 이가팔리`. */
+  /** `fullName` is `청운동` or `소흘읍 이가팔리`. */
   findArea(district: string, fullName: string): Area | undefined {
     const {town, name} = splitName(fullName);
     return this.areasByName
@@ -77,6 +92,10 @@ export class Gazetteer {
       area = {district, gus: new Set(), ...splitName(fullName), points};
       this.areas.push(area);
       if (fullName) this.areasByName.add(area.name, area);
+      if (area.town) {
+        this.areasByTown.add(area.town, area);
+        this.townsByName.add(area.town, district);
+      }
     }
     // A boundary file's gu is newer than any other file's.
     if (gu && !area.shape) area.gus.add(gu);

@@ -1,5 +1,5 @@
 import type {Sigungu} from '../address/sigungu';
-import {type Area, type Gazetteer, isTown, splitName} from './gazetteer';
+import {type Area, type Gazetteer, splitName} from './gazetteer';
 
 /** A row of the national table of legal dong codes. */
 export type LegalCode = Sigungu & {
@@ -88,18 +88,14 @@ function successorOf(
 ): LegalCode | undefined {
   const {name} = splitName(row.fullName);
   const ended = Date.parse(row.abolished);
-  const isSameKind = (other: LegalCode) =>
-    isTown(other.fullName) === isTown(name);
   // The table dates some changes a day apart on their two sides.
   const born = siblings.filter(
     other =>
       other !== row &&
       other.created >= row.abolished &&
-      isSameKind(other) &&
       Date.parse(other.created) - ended <= DAY_MS,
   );
-  const gone = () =>
-    siblings.filter(o => o.abolished === row.abolished && isSameKind(o));
+  const gone = () => siblings.filter(o => o.abolished === row.abolished);
   return (
     only(born.filter(other => other.previousCode === row.code)) ??
     only(

@@ -1,19 +1,95 @@
 import type {Point} from '../../../domain/geo';
-import {isMountain, type LotNumber} from '../address/lotNumber';
-import type {PointTable} from './pointTable';
+import {type LotNumber, mainOf, subOf} from '../address/lotNumber';
+import {type Fix, gapBetween, type Neighbours} from './neighbours';
+import {between, metresApart} from './plane';
+import type {NumberedPoint} from './pointTable';
 
-export type Fix = Point & {precision: 'exact' | 'nearby'};
+/** Past this many main numbers, a neighbour says little more than the dong. */
+export const MAX_LOT_GAP = 60;
 
+/** A lot with no close neighbour is likelier towards the middle of its dong. */
+const GAP_HALFWAY_TO_CENTRE = 600;
+const ROUNDS = 4;
+
+type Vote = Point & {weight: number};
+
+/**
+ * A robust weighted centre of the lots numbered just below and above. The
+ * constants were fitted by leave-one-out on half of the lot table's dongs.
+ */
 export function estimateLot(
-  lots: PointTable,
   number: LotNumber,
+  neighbours: Neighbours,
+  centre?: Point,
 ): Fix | undefined {
-  const at = lots.search(number);
-  const [best] = [lots.at(at), lots.at(at - 1)]
-    .filter(lot => lot !== undefined)
-    .filter(lot => isMountain(lot.number) === isMountain(number))
-    .sort((a, b) => Math.abs(a.number - number) - Math.abs(b.number - number));
-  return (
-    best && {...best, precision: best.number === number ? 'exact' : 'nearby'}
+  const gap = Math.min(
+    ...[neighbours.below[0], neighbours.above[0]].map(lot =>
+      lot ? gapBetween(lot.number, number) : Infinity,
+    ),
   );
+  if (gap > MAX_LOT_GAP) return undefined;
+
+  const votes = castVotes(number, neighbours, gap);
+  const reach = 330 * Math.sqrt(1 + gap);
+  let point = average(votes, () => 1);
+  // Numbering jumps across the dong now and then, so far votes fade out.
+  for (let round = 0; round < ROUNDS; round++) {
+    const from = point;
+    point = average(
+      votes,
+      at => 1 / (1 + (metresApart(at, from) / reach) ** 2),
+    );
+  }
+  if (centre)
+    point = between(point, centre, gap / (gap + GAP_HALFWAY_TO_CENTRE));
+  return {lat: point.lat, lng: point.lng, precision: 'nearby', gap};
+}
+
+function castVotes(
+  number: LotNumber,
+  {below, above}: Neighbours,
+  gap: number,
+): Vote[] {
+  const row = [...below.toReversed(), ...above];
+  const fading = 1.8 + 0.45 * Math.log1p(gap);
+  return row.map((lot, at) => {
+    const rank = at < below.length ? below.length - at : at - below.length + 1;
+    // A lot far from those on both sides of it is a poor guide.
+    const isolation = Math.min(
+      row[at - 1] ? metresApart(lot, row[at - 1]!) : Infinity,
+      row[at + 1] ? metresApart(lot, row[at + 1]!) : Infinity,
+      2000,
+    );
+    const weight =
+      kinship(number, lot.number, row) /
+      (rank ** fading * (20 + isolation) ** 0.3);
+    return {lat: lot.lat, lng: lot.lng, weight};
+  });
+}
+
+/** Sub-lots are cut from their main lot; main lots follow one another. */
+function kinship(
+  number: LotNumber,
+  other: LotNumber,
+  row: NumberedPoint[],
+): number {
+  const gap = gapBetween(number, other);
+  if (gap === 0) return 3 / Math.abs(number - other) ** 0.6;
+  const pieces = row.filter(lot => mainOf(lot.number) === mainOf(other)).length;
+  // A high sub number marks a large main lot, which reaches far from the next.
+  const sprawl = (1 + subOf(number)) ** 0.4 * (1 + subOf(other)) ** 0.1;
+  return 1 / (gap ** 0.75 * Math.sqrt(pieces) * sprawl);
+}
+
+function average(votes: Vote[], trust: (vote: Vote) => number): Point {
+  let lat = 0;
+  let lng = 0;
+  let total = 0;
+  for (const vote of votes) {
+    const weight = vote.weight * trust(vote);
+    lat += vote.lat * weight;
+    lng += vote.lng * weight;
+    total += weight;
+  }
+  return {lat: lat / total, lng: lng / total};
 }

@@ -1,5 +1,6 @@
 import type {Point} from '../../../domain/geo';
 import type {LotNumber} from '../address/lotNumber';
+import {metresApart} from './plane';
 
 export type NumberedPoint = Point & {
   number: LotNumber;
@@ -19,6 +20,7 @@ export class PointTable {
   /** Number and source, latitude, longitude; the last two in microdegrees. */
   private cells = new Int32Array(4 * FIELDS);
   private sorted = true;
+  private centre?: Point;
 
   add(number: LotNumber, {lat, lng}: Point, surveyed = false): void {
     const at = this.size++ * FIELDS;
@@ -48,6 +50,13 @@ export class PointTable {
     };
   }
 
+  /** True if the point before has the same number. */
+  repeats(index: number): boolean {
+    const cells = this.ordered();
+    const at = index * FIELDS;
+    return at > 0 && cells[at]! >> 1 === cells[at - FIELDS]! >> 1;
+  }
+
   /** The index of the first point whose number is not below `number`. */
   search(number: LotNumber): number {
     const cells = this.ordered();
@@ -58,6 +67,22 @@ export class PointTable {
       else high = middle;
     }
     return low;
+  }
+
+  /** The point closest to the middle of them all, which strays cannot move. */
+  middle(): Point | undefined {
+    if (this.centre || this.size === 0) return this.centre;
+    const points = [...this];
+    const median = (values: number[]) =>
+      Float64Array.from(values).sort()[values.length >> 1]!;
+    const target = {
+      lat: median(points.map(point => point.lat)),
+      lng: median(points.map(point => point.lng)),
+    };
+    const {lat, lng} = points.reduce((best, point) =>
+      metresApart(point, target) < metresApart(best, target) ? point : best,
+    );
+    return (this.centre = {lat, lng});
   }
 
   *[Symbol.iterator](): Generator<NumberedPoint> {

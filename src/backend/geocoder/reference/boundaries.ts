@@ -3,7 +3,7 @@ import type {FeatureCollection} from 'geojson';
 import {REGION_BOUNDS, withinBounds} from '../../../domain/geo';
 import {namingFile, readText} from '../../files/text';
 import {type Sigungu, splitSigungu} from '../address/sigungu';
-import type {Gazetteer} from '../places/gazetteer';
+import {type Gazetteer, isTown} from '../places/gazetteer';
 import {Shape} from '../points/shape';
 
 type Boundary = Sigungu & {shape: Shape; text(field: string): string};
@@ -66,6 +66,7 @@ export async function readLegalAreas(
 ): Promise<void> {
   for (const boundary of await readBoundaries(path, ['sigungu', 'dong'])) {
     const {gu, shape, text} = boundary;
+    if (isTown(text('dong'))) continue;
     const area = gazetteer.ensureArea(boundary, text('dong'));
     if (gu) area.gus.add(gu);
     area.shape = Shape.join(area.shape, shape);
@@ -78,7 +79,9 @@ export async function readAdminDongs(
   {adminDongs}: Gazetteer,
 ): Promise<void> {
   for (const boundary of await readBoundaries(path, ['sigungu', 'name'])) {
-    const {district, shape, text} = boundary;
-    adminDongs.add(text('name'), {district, name: text('name'), shape});
+    const {district, gu, shape, text} = boundary;
+    const name = text('name');
+    if (isTown(name)) continue;
+    adminDongs.add(name, {district, gus: new Set([gu]), name, shape});
   }
 }

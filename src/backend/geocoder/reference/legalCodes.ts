@@ -1,5 +1,5 @@
 import {readTable} from '../../files/table';
-import type {Gazetteer} from '../places/gazetteer';
+import {type Gazetteer, isTown} from '../places/gazetteer';
 import {addLegalCodes, type LegalCode} from '../places/renames';
 import {districtOfRow} from './boundaries';
 
@@ -25,6 +25,8 @@ export async function readLegalCodes(
   for (const row of await readTable(path, SHAPE)) {
     const sigungu = districtOfRow(row.sido, row.sigungu);
     if (!sigungu || !row.dong) continue;
+    if (isTown(row.dong)) gazetteer.townsByName.add(row.dong, sigungu.district);
+    if (isTown(row.dong) && !row.ri) continue;
     const {code, created, abolished, previousCode} = row;
     const fullName = `${row.dong} ${row.ri}`.trim();
     codes.push({...sigungu, code, fullName, created, abolished, previousCode});

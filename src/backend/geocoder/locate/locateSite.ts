@@ -1,0 +1,69 @@
+import {looksLikeArea, looksLikeRoad, type Site} from '../address/parseSite';
+import {findAreas, type Meaning, soleRiOf} from '../places/findAreas';
+import type {Gazetteer} from '../places/gazetteer';
+import {locateLot} from './locateLot';
+import {locateRoad} from './locateRoad';
+import type {Match, Scope} from './match';
+
+const ESTATE = /^(.+?[동리]).*(?:아파트|빌라|연립|맨션|주택|단지|타운)$/;
+
+/** Tries the name that has the number, then the names before it. */
+export function locateSite(
+  gazetteer: Gazetteer,
+  site: Site,
+  scope: Scope,
+): Match | undefined {
+  const {names, town} = site;
+  const find = (name: string) =>
+    findAreas(gazetteer, {name, town, includes: scope.includes});
+  // With no district, an unknown first word may be a city elsewhere.
+  if (!scope.isNamed && names.length > 1 && find(names[0]!).length !== 1) {
+    return undefined;
+  }
+
+  let unplaced: Match | undefined;
+  for (const [at, name] of [...names.entries()].reverse()) {
+    const number = at === names.length - 1 ? site.number : undefined;
+    if (number && looksLikeRoad(name)) {
+      unplaced = locateRoad(gazetteer, name, site, scope);
+      if (unplaced?.spot) return unplaced;
+      if (unplaced) continue;
+    }
+    const estate = scope.isNamed ? ESTATE.exec(name)?.[1] : undefined;
+    let meanings = find(estate ?? name);
+    if (
+      meanings.length === 0 &&
+      scope.isNamed &&
+      number &&
+      names.length === 1
+    ) {
+      meanings = respellings(name).flatMap(find);
+    }
+    if (meanings.length > 0) {
+      const meaning = choose(meanings, scope);
+      return meaning && locateLot(meaning, estate ? undefined : number);
+    }
+  }
+  const area = town && !unplaced ? soleRiOf(gazetteer, town, scope) : undefined;
+  return area
+    ? locateLot({area}, names.length === 0 ? site.number : undefined)
+    : unplaced;
+}
+
+/** 가리봉 for 가리봉동, 세종로동 for 세종로, and a former gu glued in front. */
+function respellings(name: string): string[] {
+  if (looksLikeRoad(name)) return [];
+  const spellings = looksLikeArea(name)
+    ? [name.replace(/(?<=로)동$/, ''), name.replace(/^.{1,3}구(?=..)/, '')]
+    : [`${name}동`, `${name}리`];
+  return spellings.filter(spelling => spelling !== name);
+}
+
+/** Only the gu can settle between two places of one name. */
+function choose(meanings: Meaning[], {gu = ''}: Scope): Meaning | undefined {
+  const [first, second] =
+    meanings.length > 1
+      ? meanings.filter(({area}) => area?.gus.has(gu))
+      : meanings;
+  return second ? undefined : first;
+}

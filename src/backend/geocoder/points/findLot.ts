@@ -1,0 +1,49 @@
+import type {LotNumber} from '../address/lotNumber';
+import {estimateLot} from './estimateLot';
+import {findFix, type Fix, gapBetween, neighboursOf} from './neighbours';
+import {metresApart} from './plane';
+import type {NumberedPoint, PointTable} from './pointTable';
+import type {Shape} from './shape';
+
+type Lots = {points: PointTable; shape?: Shape};
+
+/** How far a true point can lie beyond a simplified boundary. */
+const BOUNDARY_SLACK_M = 150;
+/** Only lots this close in number can speak against a point. */
+const WITNESS_GAP = 10;
+const STRAY_M = 400;
+
+/** The lot's own point, else an estimate. None if no lot is close enough. */
+export function findLot(lots: Lots, number: LotNumber): Fix | undefined {
+  return findFix(
+    lots.points,
+    number,
+    point => isStray(lots, point),
+    neighbours => estimateLot(number, neighbours, lots.shape?.centre),
+  );
+}
+
+/** Outside its dong, or far from neighbours that agree with each other. */
+export function isStray({points, shape}: Lots, lot: NumberedPoint): boolean {
+  if (shape && !shape.reaches(lot, BOUNDARY_SLACK_M)) return true;
+  const {below, above} = neighboursOf(points, lot.number);
+  const all = [...below, ...above];
+  const away = Math.min(...all.map(other => metresApart(lot, other)));
+  if (away <= STRAY_M) return false;
+
+  const isWitness = (other: NumberedPoint) =>
+    gapBetween(other.number, lot.number) <= WITNESS_GAP;
+  const [before, after] = [below.filter(isWitness), above.filter(isWitness)];
+  const agree = (a: NumberedPoint, b: NumberedPoint) =>
+    metresApart(a, b) < away / 3;
+  if (before[0] && after[0]) return agree(before[0], after[0]);
+  // At the end of a run, the numbering may truly have moved on.
+  const [first, second, third] = [...before, ...after];
+  return (
+    !!first &&
+    !!second &&
+    agree(first, second) &&
+    (gapBetween(second.number, lot.number) === 0 ||
+      (!!third && agree(first, third) && away > 4 * STRAY_M))
+  );
+}
