@@ -1,7 +1,16 @@
 import {GYEONGGI} from '../../domain/districts';
+import type {Milestone} from '../../domain/project';
 import {GYEONGGI_PORTAL} from '../providers/provider';
 import {defineTable, type Feed} from './feed';
 import {MAX_AREA_M2, readZone, renewalType} from './zones';
+
+/** A listing date that follows the zone's approvals can't be its first listing. */
+function withoutRelisting(milestones: Milestone[]): Milestone[] {
+  return milestones.filter(
+    ({stage, date}) =>
+      stage !== 'basic_plan' || milestones.every(other => other.date >= date),
+  );
+}
 
 /**
  * The API's names, then the download's. The dates of first designation, the
@@ -46,6 +55,7 @@ const GENERAL = defineTable({
       zone && {
         ...zone,
         ...renewalType(cells.text('type')),
+        milestones: withoutRelisting(zone.milestones),
         areaM2: cells.number('area', MAX_AREA_M2),
         households: cells.count('households'),
         existingHouseholds: cells.count('existing'),

@@ -22,7 +22,10 @@ const STATUSES: [RegExp, Status][] = [
 ];
 
 function readCode(cells: Cells<'code'>): string | null {
-  const code = cells.raw('code').replace(/^'|^="|"$|\.0+$/g, '');
+  const cell = cells.raw('code');
+  const code = /^\d{1,3}([,. ]\d{3}){2,}$/.test(cell)
+    ? cell.replace(/\D/g, '')
+    : cell.replace(/^'|^="|"$|\.0+$/g, '');
   if (/^[\w-]{1,40}$/.test(code)) return code;
   // A spreadsheet shortens a long code to 3.50202E+12, for good.
   return code

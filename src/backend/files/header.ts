@@ -19,7 +19,8 @@ export type Header<Field extends string> = {
 
 /** How far down a header may start, below titles and notes. */
 export const HEADER_SEARCH_ROWS = 50;
-const MAX_DEPTH = 3;
+/** Three rows of headings, perhaps with empty rows between them. */
+const MAX_DEPTH = 6;
 
 function fold(heading: string): string {
   return heading
@@ -56,7 +57,10 @@ function locate<Field extends string>(
   rows: Grid,
   shape: Shape<Field>,
 ): Partial<Record<Field, number>> {
-  const headings = indexHeadings(rows);
+  // An empty row, or a note in a row of its own, is no level of the header.
+  const headings = indexHeadings(
+    rows.filter((row, at) => at === 0 || row.slice(1).some(cell => /\p{L}/u.test(cell))),
+  );
   const indexes: Partial<Record<Field, number>> = {};
   for (const field in shape.columns) {
     const name = shape.columns[field].find(each => headings.has(fold(each)));

@@ -17,18 +17,26 @@ function style(decimal: string, thousands: string): Style<number> {
   };
 }
 
-/** The Korean style comes first, and so wins where nothing speaks against it. */
-const STYLES = [style('.', ','), style(',', '.')];
+const KOREAN = style('.', ',');
+const CONTINENTAL = style(',', '.');
+
+function styleOf(cells: string[]): Style<number> {
+  const marked = cells.filter(cell =>
+    /^[^\p{L}]*\d[.,]\d/u.test(cell.slice(0, 40)),
+  );
+  const [first = KOREAN, tied] = likeliestStyles([KOREAN, CONTINENTAL], marked);
+  if (!tied) return first;
+  // Several numbers like 1.080, and none like 1.5: those are thousands.
+  const fractions = marked.filter(cell => (KOREAN(cell) ?? 0) % 1 !== 0);
+  return fractions.length >= 3 ? CONTINENTAL : KOREAN;
+}
 
 /** Reads numbers in the style of the file whose cells `allCells` gives. */
 export function numberReader(allCells: () => string[]): Style<number> {
   let chosen: Style<number> | undefined;
   return text => {
     if (/^\d{1,15}$/.test(text)) return Number(text);
-    chosen ??= likeliestStyles(
-      STYLES,
-      allCells().filter(cell => /^[^\p{L}]*\d[.,]\d/u.test(cell.slice(0, 40))),
-    )[0];
-    return chosen?.(text) ?? null;
+    chosen ??= styleOf(allCells());
+    return chosen(text);
   };
 }

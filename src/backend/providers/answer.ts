@@ -1,5 +1,5 @@
 import type {Grid} from '../files/header';
-import {type Envelope, MAX_FIELDS} from './envelope';
+import {MAX_FIELDS} from './envelope';
 import {parseJsonAnswer} from './json';
 import {parseXmlAnswer} from './xml';
 
@@ -27,7 +27,7 @@ const CAUSES: [RegExp, string, new (message: string) => Error][] = [
   [/^ERROR-(500|60[01])$/, "the provider's server failed", ProviderFault],
 ];
 
-function refusal({code = '', message = ''}: Envelope): Error {
+function refusal(code: string, message: string): Error {
   const [, cause = 'the provider refused the request', Kind = Error] =
     CAUSES.find(([pattern]) => pattern.test(code)) ?? [];
   const words = `${code} ${message}`.replace(/[\s\p{C}]+/gu, ' ').trim();
@@ -64,16 +64,19 @@ export const BLOCK_PAGE =
  * Goes by the content, since errors come with HTTP 200 and in a format of the
  * provider's choosing. Throws the cause of anything but rows or "no data".
  */
-export function parseAnswer(source: string): Answer {
+export function parseAnswer(
+  source: string,
+  redact = (message: string) => message,
+): Answer {
   const text = source.trimStart();
   if (isWebPage(text)) throw new Error(BLOCK_PAGE);
   if (!looksLikeAnswer(text)) {
     throw new Error(text ? 'it is neither JSON nor XML' : 'it is empty');
   }
   const envelope = (text[0] === '<' ? parseXmlAnswer : parseJsonAnswer)(text);
-  const {root, code, records, total} = envelope;
+  const {root, code, message = '', records, total} = envelope;
   if (code === NO_DATA) return {root, total: 0, grid: [[]]};
-  if (code && code !== SUCCESS) throw refusal(envelope);
+  if (code && code !== SUCCESS) throw refusal(code, redact(message));
   if (!records && total === undefined) throw new Error('it holds no rows');
   if (total !== undefined && !/^\d+$/.test(total)) {
     throw new Error('its row total is not a number');

@@ -76,8 +76,9 @@ async function attempt(connection: Connection, request: PageRequest) {
     const cause = blocked ? BLOCK_PAGE : 'the provider refused the request';
     throw new Error(`${cause} (HTTP ${status})`);
   }
+  const redact = (words: string) => withoutKey(words, connection);
   const secret = connection.key.length >= MIN_SECRET_LENGTH;
-  return parseAnswer(secret ? withoutKey(text, connection) : text);
+  return parseAnswer(secret ? redact(text) : text, redact);
 }
 
 /** Asks for one page. Only the provider's own faults are tried again. */
@@ -88,7 +89,6 @@ export function requestPage(
   return retry(
     () =>
       attempt(connection, request).catch((error: Error) => {
-        error.message = withoutKey(error.message, connection);
         throw error instanceof ProviderFault ? error : new AbortError(error);
       }),
     {retries: RETRIES, minTimeout: connection.retryMs},

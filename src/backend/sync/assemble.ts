@@ -62,7 +62,9 @@ export function assemble(
   const {dataset} = feed;
   const works = isWork(feed);
   const placed = (works ? mergeWorks : mergeZones)(rows).map(draft => {
-    const placement = (works ? placeWork : placeZone)(draft, geocoder);
+    const placement = works
+      ? placeWork(draft, geocoder)
+      : placeZone(draft, geocoder, feed.sido);
     return Object.assign(draft, placement, {
       district: placement.district ?? '',
     });

@@ -23,9 +23,11 @@ export async function refreshAnswers<T>(
 ): Promise<void> {
   const now = Date.now();
   const fetchedAt = (code: string) => answers.get(code)?.[0] ?? 0;
+  // Shuffled, so that a few works that always fail can't hold up all the others.
   const due = codes
     .filter(code => Math.abs(now - fetchedAt(code)) >= REUSE_DAYS * 86_400_000)
-    .sort((a, b) => fetchedAt(a) - fetchedAt(b));
+    .map(code => ({code, turn: Math.random()}))
+    .sort((a, b) => a.turn - b.turn);
   const progress = startProgress(title, due.length);
   let [fetched, failuresInARow, cause] = [0, 0, ''];
 
@@ -41,7 +43,7 @@ export async function refreshAnswers<T>(
     progress.tick();
   };
   const queue = limit(CALLS_AT_ONCE);
-  await Promise.all(due.map(code => queue(refresh, code)));
+  await Promise.all(due.map(({code}) => queue(refresh, code)));
   progress.done();
   if (cause) {
     notes.problems.push(

@@ -1,17 +1,12 @@
 import {messageOf, OperatorError} from '../errors';
 import type {Table} from '../feeds/feed';
-import {NoSuchService} from '../providers/answer';
 import type {Connection} from '../providers/connection';
 import {requestAll} from '../providers/paging';
 import {PAGE_SIZE} from '../providers/provider';
 import {joinParts, partOf, readPart, type Source} from './part';
 import type {Notes} from './report';
 
-export function apiSource(
-  connection: Connection,
-  mainTable: Table<unknown> | undefined,
-  notes: Notes,
-): Source {
+export function apiSource(connection: Connection, notes: Notes): Source {
   async function request<T>(table: Table<T>, filter?: string): Promise<T[]> {
     const {service, format} = table;
     const origin = filter ? `${service} for ${filter}` : service;
@@ -30,14 +25,8 @@ export function apiSource(
 
   return {
     readFor: request,
-    async read(table) {
-      try {
-        return [{origin: table.service, records: await request(table)}];
-      } catch (error) {
-        const gone = (error as Error).cause instanceof NoSuchService;
-        if (gone && table !== mainTable) return null;
-        throw error;
-      }
-    },
+    read: async table => [
+      {origin: table.service, records: await request(table)},
+    ],
   };
 }

@@ -37,12 +37,22 @@ const RULES: Rule[] = [
     accepts: (old, now) => old.listed || !startsOver(old, now),
   },
   {
-    // The address was amended. A name that left and came back elsewhere is reused.
+    // Where names or addresses change hands, a zone's first date tells which.
+    keyOf: zone => zone.since && `${zone.label}\n${zone.since}`,
+    accepts: () => true,
+  },
+  {
+    keyOf: zone =>
+      zone.listed && zone.lot && zone.since ? `${zone.lot}\n${zone.since}` : '',
+    accepts: (old, now) => !differ(old.code, now.code),
+  },
+  {
+    // An amended address. A name that left and came back elsewhere was reused.
     keyOf: zone => zone.label,
     accepts: (old, now) =>
-      !differ(old.lot, now.lot)
-        ? old.listed || !startsOver(old, now)
-        : old.listed && !differ(old.code, now.code) && !startsOver(old, now),
+      differ(old.lot, now.lot)
+        ? old.listed && !differ(old.code, now.code) && !startsOver(old, now)
+        : old.listed || !startsOver(old, now),
   },
   {
     // A rename.

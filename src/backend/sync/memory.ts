@@ -9,6 +9,8 @@ const MemorySchema = v.object({
   format: v.literal(FORMAT),
   /** The data folder's aids that it had: `reference` and `corrections`. */
   aids: v.array(v.string()),
+  /** The data's date. */
+  date: v.string(),
   /** The main table's row count. */
   rows: v.number(),
   /** The last known records of the other tables, by service. */
@@ -23,7 +25,7 @@ const MemorySchema = v.object({
 export type Memory = v.InferOutput<typeof MemorySchema>;
 
 export function emptyMemory(): Memory {
-  return {format: FORMAT, aids: [], rows: 0, tables: {}, answers: {}};
+  return {format: FORMAT, aids: [], date: '', rows: 0, tables: {}, answers: {}};
 }
 
 export function parseMemory(stored: unknown): Memory {

@@ -76,6 +76,14 @@ export function joinParts(parts: Part[]): Part {
   };
 }
 
+export function requireColumns(
+  headings: Part['headings'],
+  table: Table<unknown>,
+): void {
+  const missing = table.required.filter(field => !(field in headings));
+  if (missing.length > 0) throw new Error(describeMissing(table, missing));
+}
+
 /** A stray separator shifts a row's cells, so only what names it is kept. */
 function withoutShifted(row: Row<string>, table: Table<unknown>): Row<string> {
   const kept = {...row};
@@ -96,8 +104,7 @@ export function readPart<T>(
   notes: Notes,
 ): T[] {
   if (rows.length === 0) return [];
-  const missing = table.required.filter(field => !(field in headings));
-  if (missing.length > 0) throw new Error(describeMissing(table, missing));
+  requireColumns(headings, table);
 
   const cells = new Cells(rows, Object.keys(headings));
   const records: T[] = [];

@@ -1,22 +1,24 @@
-import {SEOUL} from '../../domain/districts';
+import {findDistrict, SEOUL, type Sido} from '../../domain/districts';
 import {PRECISIONS} from '../../domain/project';
 import type {Draft} from '../feeds/feed';
 import {cleanAddress, type Geocoder, type Placement} from '../geocoder';
 import {districtNamedIn, dongNamedIn, isAreaWide} from './areaWide';
 
+const UNPLACED: Placement = {
+  lat: null,
+  lng: null,
+  precision: null,
+  district: null,
+  searchAddress: null,
+};
+
 /** Stands in when the data folder has no reference data. */
 export const NO_GEOCODER: Geocoder = {
   districtAt: () => null,
-  place(address, hint) {
-    const searchAddress = cleanAddress(address, hint);
-    return {
-      lat: null,
-      lng: null,
-      precision: null,
-      district: null,
-      searchAddress,
-    };
-  },
+  place: (address, hint) => ({
+    ...UNPLACED,
+    searchAddress: cleanAddress(address, hint),
+  }),
 };
 
 /** Five digits are about a metre. More would only weigh on the download. */
@@ -28,14 +30,22 @@ const fineness = ({precision}: Placement) =>
 
 const hintFor = ({district}: Draft) => ({district: district || undefined});
 
-export function placeZone(zone: Draft, geocoder: Geocoder): Placement {
-  const hint = hintFor(zone);
-  let best = geocoder.place(zone.address, hint);
-  if (zone.parcel) {
-    const byParcel = geocoder.place(zone.parcel, hint);
-    const agrees = !zone.district || byParcel.district === zone.district;
-    if (agrees && fineness(byParcel) > fineness(best)) best = byParcel;
-  }
+/** A zone is never placed outside the district that its row gives. */
+export function placeZone(
+  zone: Draft,
+  geocoder: Geocoder,
+  sido: Sido,
+): Placement {
+  const locate = (text: string) => {
+    const found = geocoder.place(text, hintFor(zone));
+    const inside = zone.district
+      ? (found.district ?? zone.district) === zone.district
+      : findDistrict(found.district ?? '')?.sido === sido;
+    return inside ? found : {...UNPLACED, searchAddress: found.searchAddress};
+  };
+  const byAddress = locate(zone.address);
+  const byParcel = zone.parcel ? locate(zone.parcel) : UNPLACED;
+  const best = fineness(byParcel) > fineness(byAddress) ? byParcel : byAddress;
   const district = zone.district || best.district;
   return {...best, lat: round(best.lat), lng: round(best.lng), district};
 }

@@ -4,7 +4,7 @@ import type {Grid} from '../files/header';
 import {decodeText} from '../files/text';
 import {isWorkbook, parseWorkbook} from '../files/workbook';
 import {looksLikeAnswer, parseAnswer} from '../providers/answer';
-import {headerOf, type Part, partOf} from './part';
+import {headerOf, type Part, partOf, requireColumns} from './part';
 
 export type Found = Part & {
   table: Table<unknown>;
@@ -33,12 +33,16 @@ export async function recognise(
   bytes: Buffer,
   tables: Table<unknown>[],
 ): Promise<Found[]> {
-  const inGrids = (grids: Grid[]) =>
-    grids.flatMap(grid => {
+  const inGrids = (grids: Grid[]) => {
+    const found = grids.flatMap(grid => {
       const table = likeliestTable(grid, tables);
       return table ? [{...partOf(grid, table), table, total: null}] : [];
     });
+    for (const {headings, table} of found) requireColumns(headings, table);
+    return found;
+  };
 
+  if (bytes.length === 0) throw new Error('it is empty');
   if (bytes.toString('hex', 0, 4) === OLD_EXCEL) {
     throw new Error('it is an old or locked Office file. Save it as .xlsx');
   }

@@ -33,7 +33,7 @@ const NO_DATE = '1970-01-01';
 
 async function openSource(feed: Feed, job: FeedJob): Promise<Source> {
   const connection = connect(feed.provider, job.env);
-  if (connection) return apiSource(connection, feed.tables[0], job.notes);
+  if (connection) return apiSource(connection, job.notes);
   if (job.dataDir) {
     return fileSource(
       join(job.dataDir, 'feeds', feed.dataset),
@@ -70,7 +70,16 @@ export async function syncFeed(
   const {entries, remember} = assemble(feed, rows, {geocoder, registry, date});
   if (!acceptShrink) refuseShrink('The dataset', job.lastCount, entries.length);
 
+  // Otherwise a broken file would hand over to an older edition lying beside it.
+  const worse = entries.length < job.lastCount || date < last.date;
+  if (source.damaged && worse && !acceptShrink) {
+    throw new OperatorError(
+      'The files that could be read hold less than its last version.',
+    );
+  }
+
   remember();
+  next.date = date;
   if (!aids.failures.has('reference')) next.aids.push('reference');
   if (entries.some(entry => entry.corrected)) next.aids.push('corrections');
   return {entries, memory: next};

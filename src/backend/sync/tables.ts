@@ -1,5 +1,6 @@
 import {OperatorError} from '../errors';
 import type {Table, Tables} from '../feeds/feed';
+import {NoSuchService} from '../providers/answer';
 import {type Answers, refreshAnswers} from './byCode';
 import {pickEditions} from './editions';
 import {groupBy} from './groupBy';
@@ -30,24 +31,35 @@ export function openTables(options: Options): Tables {
     refuseShrink(`The rows of ${originOf(batches)}`, before, now);
   }
 
-  /** A side table's records, or `known` when they can't be had. */
+  /**
+   * A side table's records, or `known` when they can't be had. Details whose file
+   * was removed go with it, while projects stay: dropping those would shrink the
+   * dataset, and so block its main table.
+   */
   async function readOr<T>(
     table: Table<T>,
     known: T[],
     combine: (batches: Batch<T>[]) => T[],
-    keepIfAbsent: boolean,
+    mayBeAbsent: boolean,
   ): Promise<T[]> {
-    try {
-      const batches = await source.read(table);
-      if (batches) return combine(batches);
-      if (!source.damaged && (acceptShrink || !keepIfAbsent)) return [];
+    const absent = (kept: boolean) => {
+      if (!kept) return [];
       if (known.length > 0) {
         notes.remarks.push(
           `${table.title} is absent, so its ${known.length} last known rows stay. --accept-shrink drops them.`,
         );
       }
+      return known;
+    };
+    try {
+      const batches = await source.read(table);
+      if (batches) return combine(batches);
+      return absent(!acceptShrink && (mayBeAbsent || !!source.damaged));
     } catch (error) {
       if (!(error instanceof OperatorError)) throw error;
+      if (mayBeAbsent && error.cause instanceof NoSuchService) {
+        return absent(!acceptShrink);
+      }
       notes.problems.push(
         `${error.message} The ${known.length} last known rows of ${table.title} stand in.`,
       );
@@ -58,7 +70,7 @@ export function openTables(options: Options): Tables {
   async function side<T>(
     table: Table<T>,
     combine: (batches: Batch<T>[]) => T[],
-    keepIfAbsent: boolean,
+    mayBeAbsent: boolean,
   ): Promise<T[]> {
     const known = (last.tables[table.service] ?? []) as T[];
     const checked = (batches: Batch<T>[]) => {
@@ -66,7 +78,7 @@ export function openTables(options: Options): Tables {
       check(batches, known.length, fresh.length);
       return fresh;
     };
-    const records = await readOr(table, known, checked, keepIfAbsent);
+    const records = await readOr(table, known, checked, mayBeAbsent);
     next.tables[table.service] = records;
     return records;
   }
@@ -85,8 +97,7 @@ export function openTables(options: Options): Tables {
 
     more: table => side(table, batches => pickEditions(batches, notes), true),
 
-    // A service that has vanished is a failure; a file that was removed is a choice.
-    details: table => side(table, allOf, source.readFor !== undefined),
+    details: table => side(table, allOf, false),
 
     async detailsByCode<T extends {code: string}>(
       table: Table<T>,
