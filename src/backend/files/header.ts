@@ -59,7 +59,9 @@ function locate<Field extends string>(
 ): Partial<Record<Field, number>> {
   // An empty row, or a note in a row of its own, is no level of the header.
   const headings = indexHeadings(
-    rows.filter((row, at) => at === 0 || row.slice(1).some(cell => /\p{L}/u.test(cell))),
+    rows.filter(
+      (row, at) => at === 0 || row.slice(1).some(cell => /\p{L}/u.test(cell)),
+    ),
   );
   const indexes: Partial<Record<Field, number>> = {};
   for (const field in shape.columns) {

@@ -61,10 +61,16 @@ export function assemble(
   const {geocoder, registry, date} = context;
   const {dataset} = feed;
   const works = isWork(feed);
-  const placed = (works ? mergeWorks : mergeZones)(rows).map(draft => {
-    const placement = works
-      ? placeWork(draft, geocoder)
-      : placeZone(draft, geocoder, feed.sido);
+  const place = (zone: Draft) => placeZone(zone, geocoder, feed.sido);
+  const merged = works
+    ? mergeWorks(rows)
+    : mergeZones(
+        rows.map(row =>
+          row.district ? row : {...row, district: place(row).district ?? ''},
+        ),
+      );
+  const placed = merged.map(draft => {
+    const placement = works ? placeWork(draft, geocoder) : place(draft);
     return Object.assign(draft, placement, {
       district: placement.district ?? '',
     });

@@ -1,3 +1,5 @@
+import {hash} from 'node:crypto';
+
 import type {Draft} from '../feeds/feed';
 import {rankOf} from '../feeds/stages';
 import {compareText} from '../feeds/text';
@@ -24,6 +26,10 @@ const startsOver = (old: Sighting, now: Sighting) =>
 
 /** Strongest evidence first. A rule links two zones only if neither has a rival. */
 const RULES: Rule[] = [
+  {
+    keyOf: zone => (zone.listed && zone.seenAs ? zone.seenAs + zone.since : ''),
+    accepts: () => true,
+  },
   {
     // A second witness guards against a provider that renumbers its rows.
     keyOf: zone => zone.code && `${zone.district}:${zone.code}`,
@@ -61,6 +67,32 @@ const RULES: Rule[] = [
   },
 ];
 
+function describe({
+  code,
+  district,
+  name,
+  address,
+  stage,
+  milestones,
+}: Draft): KnownZone {
+  const seenAs = hash('sha1', [code, district, name, address].join('\n')).slice(
+    0,
+    10,
+  );
+  const since = milestones[0]?.date ?? '';
+  return {
+    key: '',
+    code,
+    district,
+    name,
+    address,
+    stage,
+    since,
+    seenAs,
+    listed: true,
+  };
+}
+
 function sight(zone: KnownZone): Sighting {
   return {...zone, label: nameKey(zone), lot: lotKey(zone)};
 }
@@ -95,13 +127,7 @@ export function identifyZones(
   zones: Draft[],
   registry: KnownZone[],
 ): {keys: string[]; registry: KnownZone[]} {
-  const seen = zones.map(({code, district, name, address, stage, milestones}) =>
-    sight({
-      ...{key: '', code, district, name, address, stage},
-      since: milestones[0]?.date ?? '',
-      listed: true,
-    }),
-  );
+  const seen = zones.map(zone => sight(describe(zone)));
   const links = link(registry.map(sight), seen);
   const used = new Set(registry.map(zone => zone.key));
   const inOrder = seen.toSorted((a, b) =>

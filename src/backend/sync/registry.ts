@@ -16,6 +16,8 @@ const KnownZoneSchema = v.object({
   stage: v.nullable(v.picklist(STAGES)),
   /** The date of its first milestone, or empty. */
   since: v.string(),
+  /** A hash of its row alone, without what is remembered from earlier ones. */
+  seenAs: v.optional(v.string(), ''),
   /** False once it has left the feed. It stays, so that its id is never reused. */
   listed: v.boolean(),
 });
