@@ -1,11 +1,16 @@
 import type {Point} from '../../domain/geo';
 import type {Precision} from '../../domain/project';
 import {type Address, type Hint, parseAddress} from './address/parseAddress';
-import {describeAddress, formatAddress} from './address/searchAddress';
+import {
+  describeAddress,
+  formatAddress,
+  withEstate,
+} from './address/searchAddress';
 import {locateAddress} from './locate/locateAddress';
 import type {Match} from './locate/match';
 import {Districts} from './places/districts';
 import type {Gazetteer} from './places/gazetteer';
+import {rounded} from './points/plane';
 import {readReference} from './reference';
 
 export type {Hint} from './address/parseAddress';
@@ -39,12 +44,11 @@ export function createGeocoder(gazetteer: Gazetteer): Geocoder {
     place(text, hint) {
       const address = parseAddress(text, hint);
       const match = locateAddress(gazetteer, address);
-      const point =
-        match?.spot && districts.confine(match.spot, match.place.district);
+      const point = match?.spot && rounded(match.spot);
       return {
         lat: point?.lat ?? null,
         lng: point?.lng ?? null,
-        precision: (point && match.spot?.precision) ?? null,
+        precision: match?.spot?.precision ?? null,
         district: match?.place.district ?? soleDistrict(address),
         searchAddress: searchAddressOf(address, match),
       };
@@ -62,8 +66,11 @@ function searchAddressOf(address: Address, match?: Match): string | null {
   if (!match.number && address.sites[0]?.number && address.districts[0]) {
     return describeAddress(address);
   }
-  const {district, gus, town, name} = match.place;
+  const {district, gus, name} = match.place;
+  // A road has no eup of its own, but its address takes one.
+  const town = match.place.town ?? address.sites[0]?.town;
   const [sole, second] = gus;
   const gu = gus.has(address.gu ?? '') ? address.gu : second ? '' : sole;
-  return formatAddress({...match, district, gu, town, name});
+  const text = formatAddress({...match, district, gu, town, name});
+  return match.number ? text : withEstate(text, address);
 }

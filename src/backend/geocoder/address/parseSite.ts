@@ -67,3 +67,6 @@ export const looksLikeRoad = (name: string): boolean => /.[로길]$/.test(name);
 
 export const looksLikeArea = (name: string): boolean =>
   /.(?:동|리|\d가)$/.test(name);
+
+export const looksLikeEstate = (name: string): boolean =>
+  /.(?:아파트|빌라|연립|맨션|주택|단지|타운)$/.test(name);

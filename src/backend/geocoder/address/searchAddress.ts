@@ -1,7 +1,12 @@
 import {findDistrict} from '../../../domain/districts';
 import {formatLot} from './lotNumber';
 import {type Address, type Hint, parseAddress} from './parseAddress';
-import {looksLikeArea, looksLikeRoad, type Site} from './parseSite';
+import {
+  looksLikeArea,
+  looksLikeEstate,
+  looksLikeRoad,
+  type Site,
+} from './parseSite';
 import {CITY_OF_GU} from './sigungu';
 
 type Parts = Omit<Site, 'names'> & {
@@ -9,6 +14,9 @@ type Parts = Omit<Site, 'names'> & {
   gu?: string;
   name?: string;
 };
+
+/** Lots in 철산2동 are filed under 철산동. Only 상도1동 has lots of its own. */
+const OFFICE_NUMBER = /(?<=^(?!상도1동)[가-힣]+)[\d·.,]+(?=동$)/;
 
 /** Province, city, gu, eup, dong or road, and number, as maps index them. */
 export function formatAddress(parts: Parts): string {
@@ -26,6 +34,12 @@ export function formatAddress(parts: Parts): string {
     .join(' ');
 }
 
+/** With no lot, an estate's name is what a search can find. */
+export function withEstate(text: string, {sites}: Address): string {
+  const estate = sites[0]?.names.slice(1).find(looksLikeEstate);
+  return estate ? `${text} ${estate}` : text;
+}
+
 /** The address without its asides, for when the reference doesn't know it. */
 export function describeAddress(address: Address): string | null {
   if (address.outside) {
@@ -37,14 +51,16 @@ export function describeAddress(address: Address): string | null {
   for (const {names, town, number, underground} of address.sites) {
     const name = names.findLast(n => looksLikeArea(n) || looksLikeRoad(n));
     if (!district || !(name ?? town)) continue;
-    return formatAddress({
+    const own = name === names.at(-1) ? number : undefined;
+    const text = formatAddress({
       district,
       gu,
       town,
-      // 철산2동 is an office's name; lots are filed under 철산동.
-      name: number ? name?.replace(/(?<=^[가-힣]+)[\d·.,]+동$/, '동') : name,
-      ...(name === names.at(-1) && {number, underground}),
+      name: own ? name?.replace(OFFICE_NUMBER, '') : name,
+      number: own,
+      underground,
     });
+    return own ? text : withEstate(text, address);
   }
   return null;
 }

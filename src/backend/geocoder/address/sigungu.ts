@@ -54,8 +54,12 @@ export const CITY_OF_GU: ReadonlyMap<string, string> = new Map(
     .map(({gu, district}) => [gu, district]),
 );
 
-/** Reads a reference file's `수원시 장안구` or `수원시장안구`. */
-export function splitSigungu(text: string): Sigungu | undefined {
+/**
+ * Reads a reference file's `수원시 장안구` or `수원시장안구`. Undefined for
+ * another province's row: Busan has a 중구 too.
+ */
+export function sigunguOfRow(sido: string, text: string): Sigungu | undefined {
+  if (sido && !Object.hasOwn(PROVINCES, sido)) return undefined;
   const [, name = '', gu = ''] =
     /^(.{2,}?[시군]|.+구)(.+구)?$/.exec(text.replace(/\s/g, '')) ?? [];
   const district = DISTRICT_SPELLINGS.get(name);

@@ -4,6 +4,7 @@ import type {Meaning, Office} from '../places/findAreas';
 import {type Area, centreOf} from '../places/gazetteer';
 import {findLot} from '../points/findLot';
 import type {Fix} from '../points/neighbours';
+import {confine} from './confine';
 import type {Match} from './match';
 
 /** An office's border is simplified, and an estimate is off by about as much. */
@@ -11,10 +12,13 @@ const OFFICE_SLACK_M = 150;
 
 type Found = {place: Area; spot: Fix};
 
+const findWithin = (area: Area, number: LotNumber) =>
+  confine(findLot(area, number), area);
+
 /** The lot, else an estimate, else the centre of the dong or ri. */
 export function locateLot(meaning: Meaning, number?: LotNumber): Match {
   const {area, office} = meaning;
-  const spot = area && number ? findLot(area, number) : undefined;
+  const spot = area && number ? findWithin(area, number) : undefined;
   const fits = spot && (!office || office.shape.reaches(spot, OFFICE_SLACK_M));
   const other =
     office && number && !fits ? searchOffice(office, number) : undefined;
@@ -30,7 +34,7 @@ export function locateLot(meaning: Meaning, number?: LotNumber): Match {
     place: place ?? office!,
     // Without its legal dong, a lot number would send a search astray.
     number: place && number,
-    spot: centre && {...centre, precision: 'area'},
+    spot: confine(centre && {...centre, precision: 'area'}, office ?? area!),
   };
 }
 
@@ -39,7 +43,7 @@ function searchOffice(office: Office, number: LotNumber): Found | undefined {
   const doubt = ({spot}: Found) =>
     spot.precision === 'exact' ? 0 : spot.gap + 1;
   const [best, rival] = office.areas
-    .map(place => ({place, spot: findLot(place, number)}))
+    .map(place => ({place, spot: findWithin(place, number)}))
     .filter(
       (found): found is Found =>
         !!found.spot && office.shape.reaches(found.spot, OFFICE_SLACK_M),

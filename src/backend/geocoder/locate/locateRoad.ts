@@ -2,6 +2,7 @@ import {mainOf, toLotNumber} from '../address/lotNumber';
 import type {Site} from '../address/parseSite';
 import type {Gazetteer} from '../places/gazetteer';
 import {findBuilding, MAX_BUILDING_GAP} from '../points/findBuilding';
+import {confine} from './confine';
 import type {Match, Scope} from './match';
 
 /** 남문로69번길 leaves 남문로 at number 69. */
@@ -19,7 +20,7 @@ export function locateRoad(
   const [road, rival] = named(name);
   if (rival) return undefined;
 
-  const spot = road && findBuilding(road.points, number);
+  const spot = road && confine(findBuilding(road.points, number), road);
   // Road names recur all over the country, so the number must bear one out.
   if (!scope.isNamed && spot?.precision !== 'exact') return undefined;
   if (road && spot) {
@@ -31,7 +32,8 @@ export function locateRoad(
   const [, trunkName = '', at] = BRANCH.exec(name) ?? [];
   const [trunk] = named(trunkName);
   const junction = toLotNumber(Number(at), 0);
-  const start = trunk && junction && findBuilding(trunk.points, junction);
+  const start =
+    trunk && junction && confine(findBuilding(trunk.points, junction), trunk);
   if (!start || mainOf(number) > MAX_BUILDING_GAP) {
     return road && {place: road, number, underground};
   }

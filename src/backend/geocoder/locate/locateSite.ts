@@ -1,11 +1,14 @@
-import {looksLikeArea, looksLikeRoad, type Site} from '../address/parseSite';
+import {
+  looksLikeArea,
+  looksLikeEstate,
+  looksLikeRoad,
+  type Site,
+} from '../address/parseSite';
 import {findAreas, type Meaning, soleRiOf} from '../places/findAreas';
 import type {Gazetteer} from '../places/gazetteer';
 import {locateLot} from './locateLot';
 import {locateRoad} from './locateRoad';
 import type {Match, Scope} from './match';
-
-const ESTATE = /^(.+?[동리]).*(?:아파트|빌라|연립|맨션|주택|단지|타운)$/;
 
 /** Tries the name that has the number, then the names before it. */
 export function locateSite(
@@ -29,7 +32,11 @@ export function locateSite(
       if (unplaced?.spot) return unplaced;
       if (unplaced) continue;
     }
-    const estate = scope.isNamed ? ESTATE.exec(name)?.[1] : undefined;
+    // 성포동예술인아파트; but in 성포동 현대동아파트 the dong is already named.
+    const estate =
+      scope.isNamed && at === 0 && looksLikeEstate(name)
+        ? /^.+?[동리]/.exec(name)?.[0]
+        : undefined;
     let meanings = find(estate ?? name);
     if (
       meanings.length === 0 &&

@@ -1,11 +1,9 @@
 import {type Point, REGION_BOUNDS, withinBounds} from '../../../domain/geo';
-import {between, metresApart, rounded} from '../points/plane';
+import {metresApart} from '../points/plane';
+import {BORDER_SLACK_M} from '../points/shape';
 import type {Gazetteer} from './gazetteer';
 
-/** Simplified borders leave slivers about this wide between neighbours. */
-export const BORDER_SLACK_M = 100;
 const CELLS_PER_DEGREE = 500;
-const STEP_INSIDE_M = 3;
 
 /** Which district a point is in, by the best that the data folder holds. */
 export class Districts {
@@ -18,29 +16,14 @@ export class Districts {
     const {areas, districtShapes} = this.gazetteer;
     const districts = [...districtShapes];
     return (
-      districts.find(([, shape]) => shape.contains(point))?.[0] ??
+      // The dongs' boundaries are the finer ones.
       areas.find(area => area.shape?.contains(point))?.district ??
+      districts.find(([, shape]) => shape.contains(point))?.[0] ??
       districts.find(([, shape]) =>
         shape.reaches(point, BORDER_SLACK_M),
       )?.[0] ??
       this.ofNearestLot(point)
     );
-  }
-
-  /** The point, moved in if it is just over the border. None if it is far. */
-  confine(
-    point: Point & {surveyed?: boolean},
-    district: string,
-  ): Point | undefined {
-    const shape = this.gazetteer.districtShapes.get(district);
-    const start = rounded(point);
-    // The cadastre draws the true border, which the shape only simplifies.
-    if (!shape || point.surveyed || shape.contains(start)) return start;
-    const edge = shape.closestOnEdge(point);
-    const metres = metresApart(point, edge);
-    if (metres > BORDER_SLACK_M) return undefined;
-    const inside = rounded(between(point, edge, 1 + STEP_INSIDE_M / metres));
-    return shape.contains(inside) ? inside : start;
   }
 
   /** For districts that have lots but no boundary. Looks about 300 m around. */

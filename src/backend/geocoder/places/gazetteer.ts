@@ -13,6 +13,8 @@ export type Area = {
   /** Empty if only a cadastre knows the area, by its code. */
   name: string;
   shape?: Shape;
+  /** Its district's boundary. */
+  border?: Shape;
   points: PointTable;
 };
 
@@ -20,6 +22,7 @@ export type Road = {
   district: string;
   gus: Set<string>;
   name: string;
+  border?: Shape;
   points: PointTable;
 };
 
@@ -29,6 +32,7 @@ export type AdminDong = {
   gus: Set<string>;
   name: string;
   shape: Shape;
+  border?: Shape;
 };
 
 /** The middle of its boundary, else of its lots. */
@@ -38,10 +42,11 @@ export const centreOf = (area: Area): Point | undefined =>
 export const isTown = (name: string): boolean => /[읍면]$/.test(name);
 
 /** A myeon keeps its ris and their lots when it is promoted to an eup. */
-export const townKey = (name: string): string => name.replace(/읍$/, '면');
+export const townKey = (name: string): string =>
+  name.endsWith('읍') ? `${name.slice(0, -1)}면` : name;
 
 /** Files spell the dot in 상계3·4동 and 4·19로 in several ways. */
-export const nameKey = (name: string): string =>
+const nameKey = (name: string): string =>
   townKey(name.replace(/[ ·.,ㆍ]/g, ''));
 
 /** Things by name, where several districts can use one name. */
@@ -89,7 +94,8 @@ export class Gazetteer {
     let area = fullName ? this.findArea(district, fullName) : undefined;
     if (!area) {
       const points = new PointTable();
-      area = {district, gus: new Set(), ...splitName(fullName), points};
+      const border = this.districtShapes.get(district);
+      area = {district, gus: new Set(), ...splitName(fullName), border, points};
       this.areas.push(area);
       if (fullName) this.areasByName.add(area.name, area);
       if (area.town) {
@@ -109,6 +115,7 @@ export class Gazetteer {
         district,
         gus: new Set(),
         name: name.replaceAll(' ', ''),
+        border: this.districtShapes.get(district),
         points: new PointTable(),
       });
     if (gu) road.gus.add(gu);

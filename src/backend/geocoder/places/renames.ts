@@ -5,9 +5,10 @@ import {type Area, type Gazetteer, splitName} from './gazetteer';
 export type LegalCode = Sigungu & {
   code: string;
   fullName: string;
-  created: string;
-  /** Empty while the code is in use. */
-  abolished: string;
+  /** In days since 1970, or NaN if the table doesn't say. */
+  created: number;
+  /** Undefined while the code is in use. */
+  abolished?: number;
   previousCode: string;
 };
 
@@ -21,7 +22,7 @@ const only = <Item>(items: Item[]) =>
  * renumbers them.
  */
 export function addLegalCodes(gazetteer: Gazetteer, rows: LegalCode[]): void {
-  const live = rows.filter(row => !row.abolished);
+  const live = rows.filter(row => row.abolished === undefined);
   const link = (row: LegalCode, area: Area) => {
     if (!gazetteer.areasByCode.has(row.code)) {
       gazetteer.areasByCode.set(row.code, area);
@@ -44,8 +45,8 @@ export function addLegalCodes(gazetteer: Gazetteer, rows: LegalCode[]): void {
   }
   // Newest first, so that a chain of changes ends at an area already linked.
   const abolished = rows
-    .filter(row => row.abolished)
-    .sort((a, b) => b.abolished.localeCompare(a.abolished));
+    .filter(row => row.abolished !== undefined)
+    .sort((a, b) => (b.abolished || 0) - (a.abolished || 0));
   for (const row of abolished) {
     const area =
       gazetteer.findArea(row.district, row.fullName) ??
@@ -80,27 +81,30 @@ function renamedSinceTable(
   return renamed;
 }
 
-const DAY_MS = 86_400_000;
-
 function successorOf(
   row: LegalCode,
   siblings: LegalCode[],
 ): LegalCode | undefined {
-  const {name} = splitName(row.fullName);
-  const ended = Date.parse(row.abolished);
+  const {abolished = NaN} = row;
   // The table dates some changes a day apart on their two sides.
   const born = siblings.filter(
+    ({created, code}) =>
+      (created === abolished || created === abolished + 1) && code !== row.code,
+  );
+  const {town, name} = splitName(row.fullName);
+  const namesakes = born.filter(
     other =>
-      other !== row &&
-      other.created >= row.abolished &&
-      Date.parse(other.created) - ended <= DAY_MS,
+      other.fullName.includes(stemOf(name)) &&
+      stemOf(splitName(other.fullName).name) === stemOf(name),
   );
-  const gone = () => siblings.filter(o => o.abolished === row.abolished);
-  return (
-    only(born.filter(other => other.previousCode === row.code)) ??
-    only(
-      born.filter(o => stemOf(splitName(o.fullName).name) === stemOf(name)),
-    ) ??
-    (born.length === 1 && gone().length === 1 ? born[0] : undefined)
-  );
+  if (namesakes.length > 0) {
+    return only(namesakes) ?? namesakes.find(o => o.previousCode === row.code);
+  }
+  // A new name counts only if it is truly new, and nothing else changed that day.
+  const heir = only(born);
+  const isAlone = siblings.every(
+ o => o === row || o === heir || (o.abolished !== abolished && o.fullName !== heir?.fullName));
+  return heir && isAlone && splitName(heir.fullName).town === town
+    ? heir
+    : undefined;
 }

@@ -3,12 +3,10 @@ import {estimateLot} from './estimateLot';
 import {findFix, type Fix, gapBetween, neighboursOf} from './neighbours';
 import {metresApart} from './plane';
 import type {NumberedPoint, PointTable} from './pointTable';
-import type {Shape} from './shape';
+import {BORDER_SLACK_M, type Shape} from './shape';
 
-type Lots = {points: PointTable; shape?: Shape};
+type Lots = {points: PointTable; shape?: Shape; border?: Shape};
 
-/** How far a true point can lie beyond a simplified boundary. */
-const BOUNDARY_SLACK_M = 150;
 /** Only lots this close in number can speak against a point. */
 const WITNESS_GAP = 10;
 const STRAY_M = 400;
@@ -24,8 +22,9 @@ export function findLot(lots: Lots, number: LotNumber): Fix | undefined {
 }
 
 /** Outside its dong, or far from neighbours that agree with each other. */
-export function isStray({points, shape}: Lots, lot: NumberedPoint): boolean {
-  if (shape && !shape.reaches(lot, BOUNDARY_SLACK_M)) return true;
+function isStray(lots: Lots, lot: NumberedPoint): boolean {
+  const {points, shape = lots.border} = lots;
+  if (shape && !shape.reaches(lot, BORDER_SLACK_M)) return true;
   const {below, above} = neighboursOf(points, lot.number);
   const all = [...below, ...above];
   const away = Math.min(...all.map(other => metresApart(lot, other)));

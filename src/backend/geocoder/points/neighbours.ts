@@ -62,8 +62,8 @@ export function findFix(
     known.set(point.number, verdict);
     return verdict;
   };
-  const own = table.at(table.search(number));
-  if (own?.number === number && isSound(own)) {
+  const own = table.find(number);
+  if (own && isSound(own)) {
     const {lat, lng, surveyed} = own;
     return {lat, lng, surveyed, precision: 'exact', gap: 0};
   }

@@ -10,22 +10,34 @@ export type NumberedPoint = Point & {
 
 const FIELDS = 3;
 const MICRO = 1e6;
+const EMPTY = new Int32Array();
 
 /**
  * The lots of one dong, or the buildings of one road, in order of number. A
  * province has millions, so each takes twelve bytes.
  */
 export class PointTable {
-  size = 0;
+  private count = 0;
   /** Number and source, latitude, longitude; the last two in microdegrees. */
-  private cells = new Int32Array(4 * FIELDS);
+  private cells = EMPTY;
+  private pending?: (() => void)[];
   private sorted = true;
   private centre?: Point;
 
+  get size(): number {
+    this.ordered();
+    return this.count;
+  }
+
+  /** `fill` adds its points when the table is first read. */
+  addLater(fill: () => void): void {
+    (this.pending ??= []).push(fill);
+  }
+
   add(number: LotNumber, {lat, lng}: Point, surveyed = false): void {
-    const at = this.size++ * FIELDS;
+    const at = this.count++ * FIELDS;
     if (at === this.cells.length) {
-      const grown = new Int32Array(Math.ceil(this.size * 1.5) * FIELDS);
+      const grown = new Int32Array(Math.ceil(this.count * 1.25 + 8) * FIELDS);
       grown.set(this.cells);
       this.cells = grown;
     }
@@ -39,8 +51,8 @@ export class PointTable {
 
   /** Undefined past either end. */
   at(index: number): NumberedPoint | undefined {
-    if (index < 0 || index >= this.size) return undefined;
     const cells = this.ordered();
+    if (index < 0 || index >= this.count) return undefined;
     const key = cells[index * FIELDS]!;
     return {
       number: key >> 1,
@@ -48,6 +60,11 @@ export class PointTable {
       lat: cells[index * FIELDS + 1]! / MICRO,
       lng: cells[index * FIELDS + 2]! / MICRO,
     };
+  }
+
+  find(number: LotNumber): NumberedPoint | undefined {
+    const point = this.at(this.search(number));
+    return point?.number === number ? point : undefined;
   }
 
   /** True if the point before has the same number. */
@@ -60,7 +77,8 @@ export class PointTable {
   /** The index of the first point whose number is not below `number`. */
   search(number: LotNumber): number {
     const cells = this.ordered();
-    let [low, high] = [0, this.size];
+    let low = 0;
+    let high = this.count;
     while (low < high) {
       const middle = (low + high) >> 1;
       if (cells[middle * FIELDS]! >> 1 < number) low = middle + 1;
@@ -90,11 +108,15 @@ export class PointTable {
   }
 
   private ordered(): Int32Array {
+    if (this.pending) {
+      for (const fill of this.pending) fill();
+      this.pending = undefined;
+    }
     if (this.sorted) return this.cells;
     const {cells} = this;
-    const order = Array.from({length: this.size}, (_, row) => row * FIELDS);
+    const order = Array.from({length: this.count}, (_, row) => row * FIELDS);
     order.sort((a, b) => cells[a]! - cells[b]!);
-    this.cells = new Int32Array(this.size * FIELDS);
+    this.cells = new Int32Array(this.count * FIELDS);
     for (let at = 0; at < this.cells.length; at++) {
       this.cells[at] = cells[order[Math.floor(at / FIELDS)]! + (at % FIELDS)]!;
     }

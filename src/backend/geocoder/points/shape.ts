@@ -1,7 +1,11 @@
 import {type Bounds, type Point, withinBounds} from '../../../domain/geo';
 import type {Ring} from '../../parcels';
 import {crossingsAt, innerPoint} from '../../parcels/innerPoint';
-import {closestOnSegment, metresApart} from './plane';
+import {between, closestOnSegment, metresApart} from './plane';
+
+/** A true point can lie about this far beyond a simplified boundary. */
+export const BORDER_SLACK_M = 150;
+const STEP_INSIDE_M = 2;
 
 /** A boundary in WGS84. Its rings are outlines and holes alike. */
 export class Shape {
@@ -33,7 +37,7 @@ export class Shape {
     return crossings.findIndex(lng => lng > point.lng) % 2 === 1;
   }
 
-  closestOnEdge(point: Point): Point {
+  private closestOnEdge(point: Point): Point {
     let best = point;
     let least = Infinity;
     for (const ring of this.rings) {
@@ -49,6 +53,16 @@ export class Shape {
     return best;
   }
 
+  /** The point if it is inside, else one just inside, up to `metres` away. */
+  pullIn(point: Point, metres: number): Point | undefined {
+    if (this.contains(point)) return point;
+    const edge = this.closestOnEdge(point);
+    const away = metresApart(point, edge);
+    if (away > metres) return undefined;
+    const inside = between(point, edge, 1 + STEP_INSIDE_M / away);
+    return this.contains(inside) ? inside : edge;
+  }
+
   /** True inside, and up to `metres` outside. */
   reaches(point: Point, metres: number): boolean {
     const [west, south, east, north] = this.bounds;
@@ -60,6 +74,17 @@ export class Shape {
       metresApart(point, boxed) <= metres &&
       (this.contains(point) ||
         metresApart(point, this.closestOnEdge(point)) <= metres)
+    );
+  }
+
+  /** From GeoJSON's rings of positions. */
+  static of(rings: number[][][]): Shape {
+    return new Shape(
+      rings.map(positions => {
+        const ring: Ring = [];
+        for (const position of positions) ring.push(position[0]!, position[1]!);
+        return ring;
+      }),
     );
   }
 

@@ -1,8 +1,7 @@
 import type {FeatureCollection} from 'geojson';
 
-import {REGION_BOUNDS, withinBounds} from '../../../domain/geo';
 import {namingFile, readText} from '../../files/text';
-import {type Sigungu, splitSigungu} from '../address/sigungu';
+import {type Sigungu, sigunguOfRow} from '../address/sigungu';
 import {type Gazetteer, isTown} from '../places/gazetteer';
 import {Shape} from '../points/shape';
 
@@ -23,29 +22,20 @@ async function readBoundaries(
         String(properties?.[field] ?? '').normalize();
       const missing = required.find(field => !text(field));
       if (missing) throw new Error(`feature ${index + 1} has no "${missing}"`);
-      const sigungu = districtOfRow(text('sido'), text('sigungu'));
+      const sigungu = sigunguOfRow(text('sido'), text('sigungu'));
       const rings =
         geometry?.type === 'MultiPolygon'
           ? geometry.coordinates.flat()
           : geometry?.type === 'Polygon' && geometry.coordinates;
       if (!sigungu || !rings || rings.length === 0) return [];
-      const shape = new Shape(
-        rings.map(ring => ring.flatMap(position => position.slice(0, 2))),
-      );
-      if (!withinBounds(shape.centre, REGION_BOUNDS)) {
+      const shape = Shape.of(rings);
+      const [lng, lat] = shape.bounds;
+      if (!(lat > 33 && lat < 39 && lng > 124 && lng < 132)) {
         throw new Error(`feature ${index + 1} is not in WGS84 (EPSG:4326)`);
       }
       return [{...sigungu, shape, text}];
     });
   });
-}
-
-/** Undefined for another province's row: Busan has a 중구 too. */
-export function districtOfRow(
-  sido: string,
-  sigungu: string,
-): Sigungu | undefined {
-  return /^(?:서울|경기|$)/.test(sido) ? splitSigungu(sigungu) : undefined;
 }
 
 export async function readDistrictShapes(
@@ -76,12 +66,13 @@ export async function readLegalAreas(
 
 export async function readAdminDongs(
   path: string,
-  {adminDongs}: Gazetteer,
+  {adminDongs, districtShapes}: Gazetteer,
 ): Promise<void> {
   for (const boundary of await readBoundaries(path, ['sigungu', 'name'])) {
     const {district, gu, shape, text} = boundary;
     const name = text('name');
     if (isTown(name)) continue;
-    adminDongs.add(name, {district, gus: new Set([gu]), name, shape});
+    const border = districtShapes.get(district);
+    adminDongs.add(name, {district, gus: new Set([gu]), name, shape, border});
   }
 }

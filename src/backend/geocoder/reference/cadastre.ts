@@ -4,6 +4,7 @@ import {parseRegion} from '../address/parseRegion';
 import {parseNumber} from '../address/parseSite';
 import {SIGUNGU_BY_CODE} from '../address/sigungu';
 import type {Area, Gazetteer} from '../places/gazetteer';
+import {mergeInto} from './unnamed';
 
 export async function readCadastre(
   file: string,
@@ -38,7 +39,7 @@ function areaOf(
   if (!sigungu || outside || (known && !rest)) return known;
   const area = gazetteer.ensureArea(sigungu, rest);
   // An earlier file gave this dong's lots without its name.
-  for (const lot of known?.points ?? []) area.points.add(lot.number, lot, true);
+  if (known) mergeInto(gazetteer, known, area);
   if (code) gazetteer.areasByCode.set(code, area);
   return area;
 }

@@ -1,7 +1,11 @@
+import {OperatorError} from '../../errors';
+import {dateReader} from '../../files/dates';
 import {readTable} from '../../files/table';
+import {sigunguOfRow} from '../address/sigungu';
 import {type Gazetteer, isTown} from '../places/gazetteer';
 import {addLegalCodes, type LegalCode} from '../places/renames';
-import {districtOfRow} from './boundaries';
+
+const DAY_MS = 86_400_000;
 
 const SHAPE = {
   columns: {
@@ -22,14 +26,34 @@ export async function readLegalCodes(
   gazetteer: Gazetteer,
 ): Promise<void> {
   const codes: LegalCode[] = [];
-  for (const row of await readTable(path, SHAPE)) {
-    const sigungu = districtOfRow(row.sido, row.sigungu);
+  const rows = await readTable(path, SHAPE);
+  const readDate = dateReader(() => rows.map(row => row.created));
+  // Thousands of rows share a few hundred dates.
+  const days = new Map<string, number>();
+  const dayOf = (text: string) => {
+    if (!days.has(text))
+      days.set(text, Date.parse(readDate(text) ?? '') / DAY_MS);
+    return days.get(text)!;
+  };
+  for (const row of rows) {
+    const sigungu = sigunguOfRow(row.sido, row.sigungu);
     if (!sigungu || !row.dong) continue;
     if (isTown(row.dong)) gazetteer.townsByName.add(row.dong, sigungu.district);
     if (isTown(row.dong) && !row.ri) continue;
-    const {code, created, abolished, previousCode} = row;
-    const fullName = `${row.dong} ${row.ri}`.trim();
-    codes.push({...sigungu, code, fullName, created, abolished, previousCode});
+    if (!/^\d{10}$/.test(row.code)) {
+      throw new OperatorError(
+        `Cannot read ${path}: the code in row ${row.line} is not ten digits.`,
+      );
+    }
+    codes.push({
+      district: sigungu.district,
+      gu: sigungu.gu,
+      code: row.code,
+      fullName: `${row.dong} ${row.ri}`.trim(),
+      created: dayOf(row.created),
+      abolished: /\d/.test(row.abolished) ? dayOf(row.abolished) : undefined,
+      previousCode: row.previousCode,
+    });
   }
   addLegalCodes(gazetteer, codes);
 }
