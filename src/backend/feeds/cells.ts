@@ -7,6 +7,9 @@ const MAX_TEXT = 300;
 const MAX_URL = 2000;
 const MAX_COUNT = 100_000;
 
+/** Enough rows to show how a file writes its numbers and dates. */
+const STYLE_ROWS = 5000;
+
 /** Dates from here on are placeholders for "no end in sight". */
 const NEVER = '2100';
 
@@ -20,7 +23,8 @@ export class Cells<Field extends string> {
   private row!: Row<Field>;
 
   constructor(rows: Row<Field>[], fields: Field[]) {
-    const all = () => rows.flatMap(row => fields.map(field => row[field]));
+    const all = () =>
+      rows.slice(0, STYLE_ROWS).flatMap(row => fields.map(field => row[field]));
     this.readNumber = numberReader(all);
     this.readDate = dateReader(all);
   }

@@ -23,10 +23,10 @@ export const HEADER_SEARCH_ROWS = 50;
 const MAX_DEPTH = 6;
 
 function fold(heading: string): string {
-  return heading
-    .normalize('NFKC')
-    .replace(/[\s_\p{Cf}-]/gu, '')
-    .toLowerCase();
+  const plain = /^\w*$/.test(heading)
+    ? heading.replaceAll('_', '')
+    : heading.normalize('NFKC').replace(/[\s_\p{Cf}-]/gu, '');
+  return plain.toLowerCase();
 }
 
 /** A heading, with and without a closing note in brackets. */
@@ -89,7 +89,11 @@ export function findHeader<Field extends string>(
     let end = top + 1;
     let indexes = locate(grid.slice(top, end), shape);
     // A lower row belongs to the header if the anchor spans it and it names more fields.
-    for (let next = end; next < top + MAX_DEPTH; next++) {
+    for (
+      let next = end;
+      next < Math.min(grid.length, top + MAX_DEPTH);
+      next++
+    ) {
       const below = grid[next]?.[anchor];
       if (below?.trim() && !isAnchor(below)) break;
       const deeper = locate(grid.slice(top, next + 1), shape);

@@ -5,9 +5,9 @@ import {expect, onTestFinished, test} from 'vitest';
 import {openStandIn, rowsOf} from '../../../test/syncing';
 import {answerOf} from '../sample/answers';
 import {connect} from './connection';
+import {MAX_RESPONSE_BYTES} from './download';
 import {requestAll} from './paging';
 import {GYEONGGI_PORTAL, SEOUL_PORTAL} from './provider';
-import {MAX_RESPONSE_BYTES} from './request';
 
 const service = 'TbSeoulRedevStatus';
 const ROWS = rowsOf(2001, index => ({N: String(index)}));

@@ -51,6 +51,7 @@ export async function requestAll<T>(
   };
 
   const pages = [accept(first, 1)];
+  if (total <= PAGE_SIZE) return pages;
   const queue = limit(CALLS_AT_ONCE);
   const rest: Promise<T>[] = [];
   for (let page = 2; (page - 1) * PAGE_SIZE < total; page++) {

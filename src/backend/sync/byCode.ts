@@ -1,5 +1,3 @@
-import limit from 'p-limit';
-
 import {messageOf} from '../errors';
 import {startProgress} from '../progress';
 import {CALLS_AT_ONCE} from '../providers/paging';
@@ -42,8 +40,12 @@ export async function refreshAnswers<T>(
     }
     progress.tick();
   };
-  const queue = limit(CALLS_AT_ONCE);
-  await Promise.all(due.map(({code}) => queue(refresh, code)));
+  // The callers share one iterator, so nothing is queued for each project.
+  const queue = due.values();
+  const caller = async () => {
+    for (const {code} of queue) await refresh(code);
+  };
+  await Promise.all(Array.from({length: CALLS_AT_ONCE}, caller));
   progress.done();
   if (cause) {
     notes.problems.push(

@@ -14,7 +14,9 @@ export function apiSource(connection: Connection, notes: Notes): Source {
       const pages = await requestAll(
         connection,
         {service, format, filter},
-        (answer, page) => partOf(answer.grid, table, (page - 1) * PAGE_SIZE),
+        // A copy, since a slice of the page's text would keep all of it alive.
+        (answer, page) =>
+          structuredClone(partOf(answer.grid, table, (page - 1) * PAGE_SIZE)),
       );
       return readPart(joinParts(pages), table, origin, notes);
     } catch (cause) {
