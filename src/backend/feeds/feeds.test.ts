@@ -103,6 +103,34 @@ test('a small-scale project is other renewal in the same dataset', async () => {
   expect(zones.said).toContain('not in the table: 구역해제 (1)');
 });
 
+test('a small-scale project without an address is placed by its PNU', async () => {
+  const dataDir = makeDataDir();
+  put(
+    dataDir,
+    'reference/legal-codes.csv',
+    '법정동코드,시도명,시군구명,읍면동명,리명,삭제일자,과거법정동코드\n4111514100,경기도,수원시팔달구,인계동,,,\n',
+  );
+  const row = {
+    SIGNGU_NM: '수원시',
+    BIZ_NM: '가가',
+    DETAIL_ADDR: '',
+    PROPLSN_STEP: '착공',
+    LAND_IDNTFY_NO: '4111514100100070000',
+  };
+  put(
+    dataDir,
+    'feeds/gyeonggi_renewal/b',
+    answerOf('TBGRISSMSCLBSNSM', 'json', [row]),
+  );
+  const out = openPackage();
+  await out.sync({dataDir});
+  expect(out.projects('gyeonggi_renewal')[0]).toMatchObject({
+    name: '가가',
+    lat: 37.2701,
+    precision: 'exact',
+  });
+});
+
 test("the download's and the API's status flags run opposite ways", async () => {
   const flagged = [0, 1, 2, 3].map(flag =>
     workRow(flag, {'프로젝트 종료여부(진행:0 종료:1)': flag}),

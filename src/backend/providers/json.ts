@@ -6,7 +6,9 @@ const isObject = (value: unknown): value is object =>
 function toRecord(row: unknown): Map<string, string> {
   const record = new Map<string, string>();
   for (const [name, value] of Object.entries(isObject(row) ? row : {})) {
-    record.set(name, isObject(value) ? '' : String(value ?? ''));
+    // A number as long as a PNU has lost its last digits in parsing.
+    const lost = typeof value === 'number' && value > Number.MAX_SAFE_INTEGER;
+    record.set(name, lost || isObject(value) ? '' : String(value ?? ''));
   }
   return record;
 }

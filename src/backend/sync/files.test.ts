@@ -164,3 +164,33 @@ test('without reference data, zones are unplaced but never replace placed ones',
   expect((await sync()).ok).toBe(false);
   expect(zones()).toEqual(before);
 });
+
+test('an optional column that disappears is reported', async () => {
+  const {save, sync} = await published();
+  save('a.csv', csvOf(ROWS.map(({EXISTING_HOUSEHOLDS, ...rest}) => rest)));
+  expect(await sync()).toEqual({
+    ok: true,
+    said: expect.stringContaining(
+      'Columns gone since the last sync: EXISTING_HOUSEHOLDS.',
+    ),
+  });
+});
+
+test('a field renamed on just one page fails the table', async () => {
+  const {save, sync} = await published();
+  save('a.csv', answer(ROWS.slice(0, 9), 10));
+  save('b', answer(ROWS.slice(9), 10).replace('BIZ_STAGE', 'STEP'));
+  expect((await sync()).said).toContain('no column named BIZ_STAGE');
+});
+
+test('a stray separator never puts a value in the wrong field', async () => {
+  const {before, save, sync, zones} = await published();
+  save('a.csv', csvOf(ROWS).toString().replace('공덕동7,', '공덕동7,8,'));
+  expect((await sync()).said).toContain('row 2: it has more cells');
+  expect(zones()[0]).toMatchObject({
+    id: before[0].id,
+    stageText: null,
+    households: null,
+    lat: null,
+  });
+});

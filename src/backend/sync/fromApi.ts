@@ -3,11 +3,12 @@ import type {Table} from '../feeds/feed';
 import type {Connection} from '../providers/connection';
 import {requestAll} from '../providers/paging';
 import {PAGE_SIZE} from '../providers/provider';
-import {joinParts, partOf, readPart, type Source} from './part';
+import {joinParts, partOf, type Source} from './part';
+import {readPart} from './readPart';
 import type {Notes} from './report';
 
 export function apiSource(connection: Connection, notes: Notes): Source {
-  async function request<T>(table: Table<T>, filter?: string): Promise<T[]> {
+  async function request<T>(table: Table<T>, filter?: string) {
     const {service, format} = table;
     const origin = filter ? `${service} for ${filter}` : service;
     try {
@@ -18,7 +19,7 @@ export function apiSource(connection: Connection, notes: Notes): Source {
         (answer, page) =>
           structuredClone(partOf(answer.grid, table, (page - 1) * PAGE_SIZE)),
       );
-      return readPart(joinParts(pages), table, origin, notes);
+      return readPart(joinParts(pages, table), table, origin, notes);
     } catch (cause) {
       const message = `Cannot use the answer of ${origin}: ${messageOf(cause)}.`;
       throw new OperatorError(message, {cause});
@@ -26,9 +27,7 @@ export function apiSource(connection: Connection, notes: Notes): Source {
   }
 
   return {
-    readFor: request,
-    read: async table => [
-      {origin: table.service, records: await request(table)},
-    ],
+    read: async table => [await request(table)],
+    readFor: async (table, code) => (await request(table, code)).records,
   };
 }

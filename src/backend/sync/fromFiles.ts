@@ -6,7 +6,8 @@ import {messageOf, OperatorError} from '../errors';
 import type {Feed, Table} from '../feeds/feed';
 import {MEGABYTE, namingFile, readBytes} from '../files/text';
 import {describeShortfall} from '../providers/answer';
-import {joinParts, readPart, type Source} from './part';
+import {joinParts, type Source} from './part';
+import {readPart} from './readPart';
 import {type Found, recognise} from './recognise';
 import type {Notes} from './report';
 
@@ -51,7 +52,7 @@ function joinPages(files: Saved[]): Saved[] {
       ...new Map(short.map(page => [JSON.stringify(page.rows), page])).values(),
     ];
     const path = pages.map(page => page.path).join(' with ');
-    const whole = {...pages[0]!, ...joinParts(pages), path};
+    const whole = {...pages[0]!, ...joinParts(pages, pages[0]!.table), path};
     if (whole.rows.length === total) return whole;
     const cause = describeShortfall(whole.rows.length, total ?? 0);
     throw new OperatorError(`Cannot use ${path}: ${cause}.`);
@@ -92,10 +93,7 @@ export async function fileSource(
       if (files.length === 0) return null;
       return Promise.all(
         files.map(({path, ...part}) =>
-          namingFile(path, () => ({
-            origin: path,
-            records: readPart(part, table, path, notes),
-          })),
+          namingFile(path, () => readPart(part, table, path, notes)),
         ),
       );
     },

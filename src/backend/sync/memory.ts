@@ -13,6 +13,8 @@ const MemorySchema = v.object({
   date: v.string(),
   /** The main table's row count. */
   rows: v.number(),
+  /** The main table's heading for each field. */
+  headings: v.optional(v.record(v.string(), v.string()), {}),
   /** The last known records of the other tables, by service. */
   tables: v.record(v.string(), records),
   /** Answers for single projects, by service: code, time fetched and records. */
@@ -25,7 +27,15 @@ const MemorySchema = v.object({
 export type Memory = v.InferOutput<typeof MemorySchema>;
 
 export function emptyMemory(): Memory {
-  return {format: FORMAT, aids: [], date: '', rows: 0, tables: {}, answers: {}};
+  return {
+    format: FORMAT,
+    aids: [],
+    date: '',
+    rows: 0,
+    headings: {},
+    tables: {},
+    answers: {},
+  };
 }
 
 export function parseMemory(stored: unknown): Memory {

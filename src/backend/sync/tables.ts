@@ -92,6 +92,17 @@ export function openTables(options: Options): Tables {
       }
       next.rows = new Set(drafts.map(d => d.code || d.district + d.name)).size;
       check(batches, last.rows, next.rows);
+      next.headings = Object.assign(
+        {},
+        ...batches.map(batch => batch.headings),
+      );
+      const gone = Object.keys(last.headings).filter(
+        field => !next.headings[field],
+      );
+      if (gone.length > 0) {
+        const names = gone.map(field => last.headings[field]).join(', ');
+        notes.remarks.push(`Columns gone since the last sync: ${names}.`);
+      }
       return drafts;
     },
 
