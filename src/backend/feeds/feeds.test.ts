@@ -229,3 +229,20 @@ test("a work's place is its point, else its address; an area-wide one has no sit
     ['성북구', 37.565345, 'area'],
   ]);
 });
+
+test("a work's code survives a spreadsheet's number formats", async () => {
+  const codes = [
+    '3,502,024,051,301',
+    '3\u00A0502\u00A0024\u00A0051\u00A0302',
+    '3502024051303.0',
+    '3.50202E+12',
+  ];
+  const rows = codes.map((code, at) => workRow(at, {'프로젝트 코드': code}));
+  const works = await publish('seoul_construction', csvOf(rows));
+  expect(works.map(work => work.id.slice(-13))).toEqual([
+    '3502024051301',
+    '3502024051302',
+    '3502024051303',
+  ]);
+  expect(works.said).toContain('"3.50202E+12" is not a code');
+});

@@ -23,7 +23,7 @@ const STATUSES: [RegExp, Status][] = [
 
 function readCode(cells: Cells<'code'>): string | null {
   const cell = cells.raw('code');
-  const code = /^\d{1,3}([,. ]\d{3}){2,}$/.test(cell)
+  const code = /^\d{1,3}([,.\s]\d{3}){2,}$/.test(cell)
     ? cell.replace(/\D/g, '')
     : cell.replace(/^'|^="|"$|\.0+$/g, '');
   if (/^[\w-]{1,40}$/.test(code)) return code;
