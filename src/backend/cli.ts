@@ -6,6 +6,7 @@ import {register as geocode} from './commands/geocode';
 import {register as sample} from './commands/sample';
 import {register as serve} from './commands/serve';
 import {register as standIn} from './commands/standIn';
+import {register as tiles} from './commands/tiles';
 import {register as sync} from './commands/sync';
 import {describeFailure} from './failure';
 
@@ -15,6 +16,7 @@ const program = new Command('redevmap')
   .showHelpAfterError('Add --help to see the options.');
 
 sync(program);
+tiles(program);
 geocode(program);
 serve(program);
 sample(program);

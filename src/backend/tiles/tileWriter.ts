@@ -1,0 +1,54 @@
+import {mkdirSync} from 'node:fs';
+import {writeFile} from 'node:fs/promises';
+import {join} from 'node:path';
+
+import {Bitmap} from './bitmap';
+import {encodePng} from './png';
+
+/** Enough to keep Node's thread pool busy while the next tiles are drawn. */
+const MAX_PENDING = 24;
+
+/** Compresses and saves tiles in the background, reusing their bitmaps. */
+export class TileWriter {
+  tiles = 0;
+  bytes = 0;
+  private readonly pending: Promise<void>[] = [];
+  private readonly folders = new Set<string>();
+  private readonly spare = new Map<number, Bitmap[]>();
+
+  constructor(private readonly dir: string) {}
+
+  /** A tile on which `draw` leaves no ink is not saved. */
+  async write(
+    [zoom, x, y]: [number, number, number],
+    side: number,
+    draw: (bitmap: Bitmap) => void,
+  ): Promise<void> {
+    const spare = this.spare.get(side) ?? [];
+    this.spare.set(side, spare);
+    const bitmap = spare.pop() ?? new Bitmap(side);
+    bitmap.clear();
+    draw(bitmap);
+    if (bitmap.blank) return void spare.push(bitmap);
+
+    const folder = join(this.dir, String(zoom), String(x));
+    if (!this.folders.has(folder)) mkdirSync(folder, {recursive: true});
+    this.folders.add(folder);
+    const saving = encodePng(bitmap).then(png => {
+      spare.push(bitmap);
+      this.tiles++;
+      this.bytes += png.length;
+      return writeFile(join(folder, `${y}.png`), png);
+    });
+    // A failure is thrown when its turn to be awaited comes.
+    saving.catch(() => {});
+    this.pending.push(saving);
+    if (this.pending.length >= MAX_PENDING) await this.pending.shift();
+  }
+
+  /** Waits for every tile, also after a failure, so none lands in a removed folder. */
+  async finish(): Promise<void> {
+    await Promise.allSettled(this.pending);
+    await Promise.all(this.pending);
+  }
+}
