@@ -19,10 +19,7 @@ const COMPRESSIBLE = /\.(html|m?js|css|json|svg|ttf|ico)$/;
 async function buildCli(): Promise<void> {
   const {metafile} = await build({
     absWorkingDir: ROOT,
-    entryPoints: {
-      cli: 'src/backend/cli.ts',
-      tileWorker: 'src/backend/tiles/tileWorker.ts',
-    },
+    entryPoints: ['src/backend/cli.ts'],
     outdir: 'dist',
     bundle: true,
     // A command loads only the chunks, and so the libraries, that it uses.

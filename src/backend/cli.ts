@@ -6,8 +6,9 @@ import {register as geocode} from './commands/geocode';
 import {register as sample} from './commands/sample';
 import {register as serve} from './commands/serve';
 import {register as standIn} from './commands/standIn';
-import {register as tiles} from './commands/tiles';
+import {register as start} from './commands/start';
 import {register as sync} from './commands/sync';
+import {register as tiles} from './commands/tiles';
 import {describeFailure} from './failure';
 
 const program = new Command('redevmap')
@@ -15,6 +16,7 @@ const program = new Command('redevmap')
   .version(version)
   .showHelpAfterError('Add --help to see the options.');
 
+start(program);
 sync(program);
 tiles(program);
 geocode(program);
