@@ -1,27 +1,25 @@
 import type {Point} from '../../domain/geo';
 import type {Precision} from '../../domain/project';
-import {type Address, type Hint, parseAddress} from './address/parseAddress';
-import {
-  describeAddress,
-  formatAddress,
-  withEstate,
-} from './address/searchAddress';
+import {type Hint, parseAddress} from './address/parseAddress';
 import {locateAddress} from './locate/locateAddress';
 import type {Match} from './locate/match';
+import {searchAddressOf} from './locate/searchAddressOf';
 import {Districts} from './places/districts';
 import type {Gazetteer} from './places/gazetteer';
-import {rounded} from './points/plane';
 import {readReference} from './reference';
 
 export type {Hint} from './address/parseAddress';
 export {cleanAddress} from './address/searchAddress';
 
-/** Each field is null when unknown. */
-export type Placement = {
+/** All three are null for an address that cannot be placed. */
+export type Position = {
   lat: number | null;
   lng: number | null;
   precision: Precision | null;
-  /** One of the 56 districts. */
+};
+
+export type Placement = Position & {
+  /** One of the 56 districts, or null if unknown. */
   district: string | null;
   /** The address cleaned for an outside map's search. */
   searchAddress: string | null;
@@ -44,33 +42,26 @@ export function createGeocoder(gazetteer: Gazetteer): Geocoder {
     place(text, hint) {
       const address = parseAddress(text, hint);
       const match = locateAddress(gazetteer, address);
-      const point = match?.spot && rounded(match.spot);
-      return {
-        lat: point?.lat ?? null,
-        lng: point?.lng ?? null,
-        precision: match?.spot?.precision ?? null,
-        district: match?.place.district ?? soleDistrict(address),
-        searchAddress: searchAddressOf(address, match),
-      };
+      const {lat, lng, precision} = positionOf(match);
+      const [named = null, rival] = address.districts;
+      const district = match?.place.district ?? (rival ? null : named);
+      const searchAddress = searchAddressOf(address, match);
+      return {lat, lng, precision, district, searchAddress};
     },
   };
 }
 
-function soleDistrict({districts}: Address): string | null {
-  return districts.length === 1 ? districts[0]! : null;
+/** `place` without the wording, for bulk work. */
+export function findPosition(gazetteer: Gazetteer, text: string): Position {
+  return positionOf(locateAddress(gazetteer, parseAddress(text)));
 }
 
-function searchAddressOf(address: Address, match?: Match): string | null {
-  if (!match?.place.name) return describeAddress(address);
-  // An outside map may well know a road that the reference lacks.
-  if (!match.number && address.sites[0]?.number && address.districts[0]) {
-    return describeAddress(address);
-  }
-  const {district, gus, name} = match.place;
-  // A road has no eup of its own, but its address takes one.
-  const town = match.place.town ?? address.sites[0]?.town;
-  const [sole, second] = gus;
-  const gu = gus.has(address.gu ?? '') ? address.gu : second ? '' : sole;
-  const text = formatAddress({...match, district, gu, town, name});
-  return match.number ? text : withEstate(text, address);
+/** Six decimals are 11 cm. */
+const round = (degrees: number) => Math.round(degrees * 1e6) / 1e6;
+
+function positionOf(match?: Match): Position {
+  const spot = match?.spot;
+  return spot
+    ? {lat: round(spot.lat), lng: round(spot.lng), precision: spot.precision}
+    : {lat: null, lng: null, precision: null};
 }

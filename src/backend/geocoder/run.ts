@@ -2,8 +2,9 @@ import type {Writable} from 'node:stream';
 import {pipeline} from 'node:stream/promises';
 
 import {log, startProgress} from '../progress';
-import {loadGeocoder} from './index';
+import {findPosition} from './index';
 import {readLines} from './lines';
+import {readReference} from './reference';
 
 /** The `geocode` command: one line of JSON out for each line in. */
 export async function runGeocode(
@@ -11,12 +12,12 @@ export async function runGeocode(
   input: AsyncIterable<Buffer>,
   output: Writable,
 ): Promise<void> {
-  const geocoder = await loadGeocoder(dataDir);
+  const gazetteer = await readReference(dataDir);
   const progress = startProgress('Addresses');
   let [count, placed] = [0, 0];
 
   function answer(address: string): string {
-    const {lat, lng, precision} = geocoder.place(address);
+    const {lat, lng, precision} = findPosition(gazetteer, address);
     count++;
     if (precision) placed++;
     return `${JSON.stringify({address, lat, lng, precision})}\n`;

@@ -24,28 +24,30 @@ const BRACKETS = /\(([^()]*)(?:\)|$)/g;
 const SEPARATOR = /[~/;]|(?<![가-힣]\d),|,(?!\d[동가])| 및 /;
 /** `(현, 1288)`: the lot's number since the land was replotted. */
 const CURRENT_LOT = /^ ?(?:현|현재|변경) ?(?:지번)?[ ,:.]*(?=산? ?\d)/;
+const PNU = /^(?:\d[ -]?){19}$/;
 
 export function parseAddress(text: string, hint: Hint = {}): Address {
-  const line = text.length > MAX_ADDRESS_LENGTH ? '' : tidy(text);
-  const digits = line.replace(/[ -]/g, '');
-  if (/^\d{19}$/.test(digits)) return parsePnu(digits);
+  let line = text.length > MAX_ADDRESS_LENGTH ? '' : tidy(text);
+  if (PNU.test(line)) return parsePnu(line.replace(/\D/g, ''));
 
   const notes: string[] = [];
-  const plain = line.replace(BRACKETS, (_, note: string) => {
-    notes.push(note);
-    return ' ';
-  });
-  const whole = plain.replace(/ +/g, ' ').trim() || (notes.shift() ?? '');
-  const region = parseRegion(whole);
+  if (line.includes('(')) {
+    const plain = line.replace(BRACKETS, (_, note: string) => {
+      notes.push(note);
+      return ' ';
+    });
+    line = tidy(plain) || notes.shift()!;
+  }
+  const region = parseRegion(line);
   if (region.districts.length === 0 && !region.outside) {
     Object.assign(region, impliedRegion(region, notes, hint));
   }
   if (region.outside) {
-    return {...region, districts: [], rest: whole, sites: [], others: []};
+    return {districts: [], outside: true, rest: line, sites: [], others: []};
   }
 
-  const [first = '', ...listed] = region.rest.split(SEPARATOR);
-  const site = parseSite(first);
+  const listed = region.rest.split(SEPARATOR);
+  const site = parseSite(listed.shift()!);
   const sites = [site];
   for (const note of notes) {
     const number = CURRENT_LOT.test(note)
@@ -54,7 +56,9 @@ export function parseAddress(text: string, hint: Hint = {}): Address {
     if (number) sites.unshift({...site, ...number});
     else sites.push(...sitesWithin(region, note.split(SEPARATOR)));
   }
-  return {...region, sites, others: sitesWithin(region, listed)};
+  const {sido, districts, gu, rest} = region;
+  const others = sitesWithin(region, listed);
+  return {sido, districts, gu, outside: false, rest, sites, others};
 }
 
 /** A city named late, as in `중동 12 (부산)`, else the hint's. */

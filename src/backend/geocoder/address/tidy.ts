@@ -1,8 +1,11 @@
 /** Longer text is no address, and is refused unread. */
 export const MAX_ADDRESS_LENGTH = 500;
 
+const UNTIDY = /[^가-힣\d ,()-]|^ | $| [ -]|- /;
+
 /** One spelling for each character that an address can hold. */
 export function tidy(text: string): string {
+  if (!UNTIDY.test(text)) return text;
   return text
     .replace(/[ㆍ・･•∙]/g, '·')
     .normalize('NFKC')

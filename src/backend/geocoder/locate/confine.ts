@@ -22,5 +22,6 @@ export function confine<Kind extends Spot>(
       border.pullIn(point, BORDER_SLACK_M) ??
       (shape?.contains(point) ? point : undefined);
   }
+  if (point === spot) return spot;
   return point && {...spot, lat: point.lat, lng: point.lng};
 }

@@ -61,6 +61,10 @@ export class NameIndex<Item> {
     return item;
   }
 
+  *[Symbol.iterator](): Generator<Item> {
+    for (const items of this.items.values()) yield* items;
+  }
+
   get(name: string): Item[] {
     return this.items.get(name) ?? this.items.get(nameKey(name)) ?? [];
   }

@@ -103,7 +103,11 @@ function successorOf(
   // A new name counts only if it is truly new, and nothing else changed that day.
   const heir = only(born);
   const isAlone = siblings.every(
- o => o === row || o === heir || (o.abolished !== abolished && o.fullName !== heir?.fullName));
+    o =>
+      o === row ||
+      o === heir ||
+      (o.abolished !== abolished && o.fullName !== heir?.fullName),
+  );
   return heir && isAlone && splitName(heir.fullName).town === town
     ? heir
     : undefined;

@@ -5,7 +5,10 @@ import {between, metresApart} from './plane';
 import type {NumberedPoint} from './pointTable';
 
 /** Past this many main numbers, a neighbour says little more than the dong. */
-export const MAX_LOT_GAP = 60;
+const MAX_GAP = 60;
+/** Unless the neighbours on both sides lie close together. */
+const MAX_HEMMED_GAP = 250;
+const HEMMED_IN_M = 800;
 
 /** A lot with no close neighbour is likelier towards the middle of its dong. */
 const GAP_HALFWAY_TO_CENTRE = 600;
@@ -22,12 +25,14 @@ export function estimateLot(
   neighbours: Neighbours,
   centre?: Point,
 ): Fix | undefined {
+  const [low] = neighbours.below;
+  const [high] = neighbours.above;
   const gap = Math.min(
-    ...[neighbours.below[0], neighbours.above[0]].map(lot =>
-      lot ? gapBetween(lot.number, number) : Infinity,
-    ),
+    low ? gapBetween(low.number, number) : Infinity,
+    high ? gapBetween(high.number, number) : Infinity,
   );
-  if (gap > MAX_LOT_GAP) return undefined;
+  const isHemmedIn = low && high && metresApart(low, high) <= HEMMED_IN_M;
+  if (gap > (isHemmedIn ? MAX_HEMMED_GAP : MAX_GAP)) return undefined;
 
   const votes = castVotes(number, neighbours, gap);
   const reach = 330 * Math.sqrt(1 + gap);
@@ -50,7 +55,7 @@ function castVotes(
   {below, above}: Neighbours,
   gap: number,
 ): Vote[] {
-  const row = [...below.toReversed(), ...above];
+  const row = below.toReversed().concat(above);
   const fading = 1.8 + 0.45 * Math.log1p(gap);
   return row.map((lot, at) => {
     const rank = at < below.length ? below.length - at : at - below.length + 1;

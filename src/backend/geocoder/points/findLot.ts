@@ -9,7 +9,10 @@ type Lots = {points: PointTable; shape?: Shape; border?: Shape};
 
 /** Only lots this close in number can speak against a point. */
 const WITNESS_GAP = 10;
-const STRAY_M = 400;
+/** A point this near any of its neighbours is believed. */
+const STRAY_M = 200;
+/** Witnesses agree if they are this many times nearer each other than it. */
+const AGREEMENT = 2;
 
 /** The lot's own point, else an estimate. None if no lot is close enough. */
 export function findLot(lots: Lots, number: LotNumber): Fix | undefined {
@@ -26,23 +29,23 @@ function isStray(lots: Lots, lot: NumberedPoint): boolean {
   const {points, shape = lots.border} = lots;
   if (shape && !shape.reaches(lot, BORDER_SLACK_M)) return true;
   const {below, above} = neighboursOf(points, lot.number);
-  const all = [...below, ...above];
-  const away = Math.min(...all.map(other => metresApart(lot, other)));
+  let away = Infinity;
+  for (const other of below) away = Math.min(away, metresApart(lot, other));
+  for (const other of above) away = Math.min(away, metresApart(lot, other));
   if (away <= STRAY_M) return false;
 
   const isWitness = (other: NumberedPoint) =>
     gapBetween(other.number, lot.number) <= WITNESS_GAP;
   const [before, after] = [below.filter(isWitness), above.filter(isWitness)];
-  const agree = (a: NumberedPoint, b: NumberedPoint) =>
-    metresApart(a, b) < away / 3;
+  const agree = (a: NumberedPoint, b?: NumberedPoint) =>
+    !!b && metresApart(a, b) < away / AGREEMENT;
   if (before[0] && after[0]) return agree(before[0], after[0]);
   // At the end of a run, the numbering may truly have moved on.
   const [first, second, third] = [...before, ...after];
   return (
     !!first &&
-    !!second &&
     agree(first, second) &&
-    (gapBetween(second.number, lot.number) === 0 ||
-      (!!third && agree(first, third) && away > 4 * STRAY_M))
+    (gapBetween(second!.number, lot.number) === 0 ||
+      (away > 1500 && agree(first, third)))
   );
 }

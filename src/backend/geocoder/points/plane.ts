@@ -29,8 +29,3 @@ export function closestOnSegment(point: Point, a: Point, b: Point): Point {
     (metresApart(a, point) ** 2 - metresApart(b, point) ** 2) / length ** 2;
   return between(a, b, Math.min(1, Math.max(0, (along + 1) / 2)));
 }
-
-/** Six decimals are 11 cm. */
-export function rounded({lat, lng}: Point): Point {
-  return {lat: Math.round(lat * 1e6) / 1e6, lng: Math.round(lng * 1e6) / 1e6};
-}
