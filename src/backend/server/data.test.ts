@@ -55,6 +55,7 @@ test('an answer is cached for good only under the version that it holds', async 
   const caching = async query =>
     (await ask(ZONES + query)).headers['cache-control'];
   expect(await caching(`?v=${version}`)).toContain('immutable');
+  expect(await caching(`?a=1&v=${version}`)).toContain('immutable');
   expect(await caching('')).toBe('no-cache');
 
   const [next] = await publish(outDir, zonesNamed('나'));

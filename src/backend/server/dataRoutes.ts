@@ -6,7 +6,6 @@ import {COMMON_HEADERS} from './headers';
 import {healthOf} from './health';
 import type {LivePackage} from './livePackage';
 import {refuse} from './refusals';
-import type {Snapshot} from './snapshot';
 
 const ROUTES = [
   'manifest',
@@ -17,17 +16,22 @@ const ROUTES = [
 
 export function addDataRoutes(app: FastifyInstance, live: LivePackage): void {
   for (const route of ROUTES) {
-    app.get(`/${route}`, (request, reply) => {
-      const answer = ({documents}: Snapshot) => {
-        const document = documents.get(route);
-        if (document) sendDocument(request, reply, document);
+    app.get<{Querystring: {v?: unknown}}>(
+      `/${route}`,
+      async (request, reply) => {
+        const document = (await live()).documents.get(route);
+        if (document)
+          sendDocument(
+            request.raw,
+            reply.hijack().raw,
+            document,
+            request.query.v,
+          );
         else if (route !== 'manifest') refuse(reply, 404);
         else refuse(reply, 503, 'Nothing has been published yet');
-      };
-      const snapshot = live();
-      if (snapshot instanceof Promise) snapshot.then(answer);
-      else answer(snapshot);
-    });
+        return reply;
+      },
+    );
   }
 
   app.get('/health', async (_request, reply) => {

@@ -1,8 +1,7 @@
 import {negotiate} from '@fastify/accept-negotiator';
-import type {FastifyReply, FastifyRequest} from 'fastify';
-import type {OutgoingHttpHeaders} from 'node:http';
+import type {IncomingMessage, ServerResponse} from 'node:http';
 
-import {type Encoded, type Encoding, ENCODINGS} from '../package/encodings';
+import {type Encoded, ENCODINGS} from '../package/encodings';
 import {COMMON_HEADERS, IMMUTABLE, REVALIDATE} from './headers';
 
 /** A JSON answer held in memory, in the encodings that it is worth sending. */
@@ -11,39 +10,34 @@ export type Document = {
   bodies: Pick<Encoded, 'identity'> & Partial<Encoded>;
 };
 
-function chooseEncoding({bodies}: Document, accepted = ''): Encoding {
-  return (bodies.br && negotiate(accepted, ENCODINGS)) ?? 'identity';
-}
+const COMMON = Object.entries(COMMON_HEADERS).flat();
 
 export function sendDocument(
-  request: FastifyRequest,
-  reply: FastifyReply,
-  document: Document,
+  request: IncomingMessage,
+  response: ServerResponse,
+  {version, bodies}: Document,
+  askedVersion: unknown,
 ): void {
-  const {version, bodies} = document;
-  const asked = (request.query as {v?: unknown}).v;
-  const headers: OutgoingHttpHeaders = {
-    ...COMMON_HEADERS,
-    // Weak, since the three encodings share it.
-    etag: `W/"${version}"`,
-    // A sync may land between the manifest and this request. The newer content
-    // must not stay in a cache under the older version's address.
-    'cache-control': asked === version ? IMMUTABLE : REVALIDATE,
-    vary: 'accept-encoding',
-  };
+  // A sync may land between the manifest and this request. The newer content
+  // must not stay in a cache under the older version's address.
+  const pinned = askedVersion === version;
+  // Node writes a flat list of names and values faster than an object.
+  const headers = [...COMMON, 'vary', 'accept-encoding'];
+  headers.push('cache-control', pinned ? IMMUTABLE : REVALIDATE);
+  // Weak, since the three encodings share it.
+  headers.push('etag', `W/"${version}"`);
 
-  // The bytes are ready, so Fastify's own sending would only cost time.
-  const {raw} = reply.hijack();
-  const known = request.headers['if-none-match'];
+  const {'if-none-match': known, 'accept-encoding': accepted = ''} =
+    request.headers;
   if (known === '*' || known?.includes(`"${version}"`)) {
-    raw.writeHead(304, headers).end();
+    response.writeHead(304, headers).end();
     return;
   }
 
-  const encoding = chooseEncoding(document, request.headers['accept-encoding']);
+  const encoding = (bodies.br && negotiate(accepted, ENCODINGS)) ?? 'identity';
   const body = bodies[encoding] ?? bodies.identity;
-  headers['content-type'] = 'application/json; charset=utf-8';
-  headers['content-length'] = body.length;
-  if (encoding !== 'identity') headers['content-encoding'] = encoding;
-  raw.writeHead(200, headers).end(body);
+  headers.push('content-type', 'application/json; charset=utf-8');
+  headers.push('content-length', `${body.length}`);
+  if (encoding !== 'identity') headers.push('content-encoding', encoding);
+  response.writeHead(200, headers).end(body);
 }

@@ -6,6 +6,7 @@ import type {Log} from '../progress';
 import {addConfigRoute} from './configRoute';
 import {addDataRoutes} from './dataRoutes';
 import {addFileRoutes} from './fileRoutes';
+import {createHttpServer} from './httpServer';
 import {openLivePackage} from './livePackage';
 import {addRefusals, refuse} from './refusals';
 import {addTileRoute} from './tileRoute';
@@ -25,8 +26,6 @@ export type Server = {
   close(): Promise<void>;
 };
 
-const REQUEST_TIMEOUT_MS = 10_000;
-const IDLE_TIMEOUT_MS = 75_000;
 const CLOSE_GRACE_MS = 5000;
 const EVERY_INTERFACE = ['0.0.0.0', '::'];
 
@@ -34,9 +33,7 @@ export async function startServer(options: ServerOptions): Promise<Server> {
   const {outDir, host, port, log} = options;
   const live = await openLivePackage(outDir, log);
   const app = Fastify({
-    requestTimeout: REQUEST_TIMEOUT_MS,
-    connectionTimeout: IDLE_TIMEOUT_MS,
-    http: {maxHeaderSize: 16 * 1024},
+    serverFactory: routes => createHttpServer(live, routes),
     frameworkErrors: (_error, _request, reply) => refuse(reply, 400),
   });
   addRefusals(app, log);

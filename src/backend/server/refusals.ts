@@ -1,5 +1,5 @@
 import type {FastifyInstance, FastifyReply} from 'fastify';
-import {STATUS_CODES} from 'node:http';
+import {type IncomingHttpHeaders, STATUS_CODES} from 'node:http';
 
 import {describeFailure} from '../failure';
 import type {Log} from '../progress';
@@ -17,13 +17,17 @@ export function refuse(
     .send({error});
 }
 
+export function hasBody(headers: IncomingHttpHeaders): boolean {
+  return (
+    Number(headers['content-length']) > 0 || 'transfer-encoding' in headers
+  );
+}
+
 /** Leaves only plain reads to the routes. */
 export function addRefusals(app: FastifyInstance, log: Log): void {
   app.addHook('onRequest', ({method, headers}, reply, next) => {
     const reads = method === 'GET' || method === 'HEAD';
-    const hasBody =
-      Number(headers['content-length']) > 0 || 'transfer-encoding' in headers;
-    if (reads && !hasBody) return next();
+    if (reads && !hasBody(headers)) return next();
     // Closing spares us reading the body to its end.
     reply.headers({allow: 'GET, HEAD', connection: 'close'});
     refuse(reply, reads ? 413 : 405);
