@@ -5,9 +5,12 @@ import type {Ring} from './shape';
  * the parcel, the middle of the widest stretch at the same height.
  */
 export function innerPoint(rings: Ring[]): [number, number] {
-  const {x, y} = rings
+  const centre = rings
     .map(centroidOf)
     .reduce((best, ring) => (ring.area > best.area ? ring : best));
+  // A little higher, so that the line does not run along a level edge.
+  const {x} = centre;
+  const y = centre.y + Math.sqrt(centre.area) * 1e-4;
   const crossings = crossingsAt(rings, y);
   let middle = x;
   let widest = 0;

@@ -4,7 +4,7 @@ import {LINE_SHADES} from './style';
 export type Sprite = {width: number; height: number; shades: Uint8Array};
 
 /**
- * A square picture held as PNG scanlines of 4-bit palette indices. Drawing
+ * A square picture held as PNG scanlines of palette indices. Drawing
  * costs only the pixels that get ink, where a canvas pays for all of them.
  */
 export class Bitmap {
@@ -12,9 +12,13 @@ export class Bitmap {
   blank = true;
   private readonly stride: number;
 
-  constructor(readonly side: number) {
+  /** Two bits a pixel hold lines alone, and halve the work; text needs four. */
+  constructor(
+    readonly side: number,
+    readonly bits: 2 | 4,
+  ) {
     // Each scanline begins with its filter type, which stays 0.
-    this.stride = side / 2 + 1;
+    this.stride = (side * bits) / 8 + 1;
     this.scanlines = Buffer.alloc(this.stride * side);
   }
 
@@ -32,30 +36,35 @@ export class Bitmap {
     const reach = width / 2 + 0.5;
     const last = this.side - 1;
     const top = Math.max(0, Math.floor(Math.min(y0, y1) - reach));
-    const bottom = Math.min(last, Math.floor(Math.max(y0, y1) + reach));
+    const bottom = Math.min(last, Math.floor(Math.max(y0, y1) + reach)) | 0;
     const west = Math.max(0, Math.floor(Math.min(x0, x1) - reach));
     const east = Math.min(last, Math.floor(Math.max(x0, x1) + reach));
     const flat = Math.abs(dy) < 1e-6;
     const slope = flat ? 0 : dx / dy;
-    const spread = flat ? Infinity : reach / Math.abs(dy);
+    const spread = flat ? Infinity : (reach - 0.5 / LINE_SHADES) / Math.abs(dy);
 
-    for (let y = top; y <= bottom; y++) {
+    // Shades fall off evenly with the distance from the line.
+    const peak = reach * LINE_SHADES + 0.5;
+    const fade = dy * LINE_SHADES;
+
+    for (let y = top | 0; y <= bottom; y++) {
       const down = y + 0.5 - y0;
       const middle = x0 + down * slope - 0.5;
-      const from = Math.max(west, middle - spread);
-      const to = Math.min(east, middle + spread);
-      for (let x = Math.ceil(from) | 0; x <= to; x++) {
-        const right = x + 0.5 - x0;
-        const along = right * dx + down * dy;
-        let away = Math.abs(right * dy - down * dx);
+      const from = Math.ceil(Math.max(west, middle - spread)) | 0;
+      const to = Math.floor(Math.min(east, middle + spread)) | 0;
+      const right = from + 0.5 - x0;
+      let along = right * dx + down * dy;
+      let aside = (right * dy - down * dx) * LINE_SHADES;
+      for (let x = from; x <= to; x++, along += dx, aside += fade) {
+        let away = Math.abs(aside);
         if (along < 0 || along > length) {
-          const beyond = along < 0 ? along : along - length;
+          const beyond = (along < 0 ? along : along - length) * LINE_SHADES;
           away = Math.sqrt(away * away + beyond * beyond);
         }
-        const shade = ((reach - away) * LINE_SHADES + 0.5) | 0;
-        if (shade > 0)
-          this.raise(x, y, shade < LINE_SHADES ? shade : LINE_SHADES);
+        const shade = (peak - away) | 0;
+        this.raise(x, y, shade - aboveZero(shade - LINE_SHADES));
       }
+      if (from <= to) this.blank = false;
     }
   }
 
@@ -65,18 +74,24 @@ export class Bitmap {
     for (let y = Math.max(0, top); y < bottom; y++) {
       const row = (y - top) * width - left;
       for (let x = Math.max(0, left); x < right; x++) {
-        const shade = shades[row + x]!;
-        if (shade > 0) this.raise(x, y, shade);
+        this.raise(x, y, shades[row + x]!);
+        this.blank = false;
       }
     }
   }
 
   private raise(x: number, y: number, shade: number): void {
-    const at = y * this.stride + 1 + (x >> 1);
-    const shift = (~x & 1) << 2;
-    const pair = this.scanlines[at]!;
-    const old = (pair >> shift) & 15;
-    if (shade > old) this.scanlines[at] = pair + ((shade - old) << shift);
-    this.blank = false;
+    const {bits} = this;
+    const bit = x * bits;
+    const at = y * this.stride + 1 + (bit >> 3);
+    const shift = 8 - bits - (bit & 7);
+    const byte = this.scanlines[at]!;
+    const old = (byte >> shift) & ((1 << bits) - 1);
+    this.scanlines[at] = byte + (aboveZero(shade - old) << shift);
   }
+}
+
+/** `Math.max(0, whole)` without a branch, which would be mispredicted often. */
+function aboveZero(whole: number): number {
+  return whole & ~(whole >> 31);
 }

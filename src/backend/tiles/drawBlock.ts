@@ -40,12 +40,13 @@ export function drawBlock(
     );
     if (near.length === 0 && labels.length === 0) return;
 
+    const shown = labels.filter(({fromZoom}) => level.zoom >= fromZoom);
     const side = TILE_POINTS * level.density;
     const pixelX = (x: number) => (x * across - column) * side;
     const pixelY = (y: number) => (y * across - row) * side;
     await writer.write(
       [level.zoom, block.x * across + column, block.y * across + row],
-      side,
+      {side, bits: shown.length > 0 ? 4 : 2},
       bitmap => {
         for (const at of near) {
           bitmap.line(
@@ -56,9 +57,8 @@ export function drawBlock(
             level.linePoints * level.density,
           );
         }
-        for (const {x, y, text, fromZoom} of labels) {
-          if (level.zoom >= fromZoom)
-            lettering[depth]!.draw(bitmap, text, pixelX(x), pixelY(y));
+        for (const {x, y, text} of shown) {
+          lettering[depth]!.draw(bitmap, text, pixelX(x), pixelY(y));
         }
       },
     );

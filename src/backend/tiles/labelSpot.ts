@@ -23,7 +23,7 @@ export function findLabelSpot(
   const {fontPoints, density} = LEVELS[0]!;
   const ems = lettering.widthOf(text) / (fontPoints * density);
   // Squeezed sideways until the text is square, so a circle can stand for it.
-  const squeeze = LINE_HEIGHT / (ems * 1.15 + 0.4);
+  const squeeze = LINE_HEIGHT / (ems * 1.1 + 0.3);
 
   const sized = rings
     .map(ring => {

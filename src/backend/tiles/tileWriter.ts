@@ -1,5 +1,4 @@
-import {mkdirSync} from 'node:fs';
-import {writeFile} from 'node:fs/promises';
+import {mkdirSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
 
 import {Bitmap} from './bitmap';
@@ -14,19 +13,20 @@ export class TileWriter {
   bytes = 0;
   private readonly pending: Promise<void>[] = [];
   private readonly folders = new Set<string>();
-  private readonly spare = new Map<number, Bitmap[]>();
+  private readonly spare = new Map<string, Bitmap[]>();
 
   constructor(private readonly dir: string) {}
 
   /** A tile on which `draw` leaves no ink is not saved. */
   async write(
     [zoom, x, y]: [number, number, number],
-    side: number,
+    {side, bits}: Pick<Bitmap, 'side' | 'bits'>,
     draw: (bitmap: Bitmap) => void,
   ): Promise<void> {
-    const spare = this.spare.get(side) ?? [];
-    this.spare.set(side, spare);
-    const bitmap = spare.pop() ?? new Bitmap(side);
+    const format = `${side} ${bits}`;
+    const spare = this.spare.get(format) ?? [];
+    this.spare.set(format, spare);
+    const bitmap = spare.pop() ?? new Bitmap(side, bits);
     bitmap.clear();
     draw(bitmap);
     if (bitmap.blank) return void spare.push(bitmap);
@@ -38,7 +38,7 @@ export class TileWriter {
       spare.push(bitmap);
       this.tiles++;
       this.bytes += png.length;
-      return writeFile(join(folder, `${y}.png`), png);
+      writeFileSync(join(folder, `${y}.png`), png);
     });
     // A failure is thrown when its turn to be awaited comes.
     saving.catch(() => {});
