@@ -3,6 +3,15 @@ import {pathToFileURL} from 'node:url';
 
 import {ensureBuilt, ROOT} from './ensureInstalled.js';
 
+// npm passes a stop signal only to the shell between us, which would leave the
+// server holding its port.
+if (process.env.npm_lifecycle_event === 'start') {
+  const shell = process.ppid;
+  setInterval(() => {
+    if (process.ppid !== shell) process.kill(process.pid, 'SIGTERM');
+  }, 250).unref();
+}
+
 ensureBuilt();
 
 // In this process, so that a signal to it reaches the server.
