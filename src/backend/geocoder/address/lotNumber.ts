@@ -7,14 +7,15 @@ export type LotNumber = number;
 const SUBS = 10_000;
 const MOUNTAIN = 100_000_000;
 
+const fits = (part: number, min: number) =>
+  Number.isInteger(part) && part >= min && part < SUBS;
+
 /** Undefined if no lot can have that number. */
 export function toLotNumber(
   main: number,
   sub: number,
   mountain = false,
 ): LotNumber | undefined {
-  const fits = (part: number, min: number) =>
-    Number.isInteger(part) && part >= min && part < SUBS;
   if (!fits(main, 1) || !fits(sub, 0)) return undefined;
   return (mountain ? MOUNTAIN : 0) + main * SUBS + sub;
 }

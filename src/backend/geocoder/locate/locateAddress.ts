@@ -1,10 +1,10 @@
-import {findDistrict} from '../../../domain/districts';
 import type {Address} from '../address/parseAddress';
 import type {Gazetteer} from '../places/gazetteer';
+import {isNamed, type Scope} from '../places/scope';
 import {metresApart} from '../points/plane';
 import {locateLot} from './locateLot';
 import {locateSite} from './locateSite';
-import {isPrecise, type Match, type Scope} from './match';
+import {isPrecise, type Match} from './match';
 
 /** Two spellings of one site agree to about this. */
 const SAME_SITE_M = 400;
@@ -20,34 +20,22 @@ export function locateAddress(
     return area && locateLot({area}, parcel.lot);
   }
 
-  let scope = scopeOf(address);
+  let scope: Scope = address;
   let best: Match | undefined;
   for (const site of sites) {
     const match = locateSite(gazetteer, site, scope);
     if (match && isBetter(match, best)) best = match;
     if (best?.spot?.precision === 'exact') break;
-    if (scope.isNamed) continue;
+    if (isNamed(scope)) continue;
     // The dong in brackets after an unknown road could be anywhere.
     if (!best) return undefined;
-    scope = scopeOf({...address, districts: [best.place.district]});
+    scope = {districts: [best.place.district]};
   }
   for (const site of others) {
     if (best?.spot) break;
     best = locateSite(gazetteer, site, scope) ?? best;
   }
   return best;
-}
-
-function scopeOf({districts, sido, gu}: Address): Scope {
-  const isNamed = districts.length > 0;
-  return {
-    isNamed,
-    gu,
-    includes: district =>
-      isNamed
-        ? districts.includes(district)
-        : !sido || findDistrict(district)?.sido === sido,
-  };
 }
 
 function isBetter(match: Match, best?: Match): boolean {

@@ -1,9 +1,10 @@
 import {mainOf, toLotNumber} from '../address/lotNumber';
 import type {Site} from '../address/parseSite';
 import type {Gazetteer} from '../places/gazetteer';
+import {isNamed, isWithin, type Scope} from '../places/scope';
 import {findBuilding, MAX_BUILDING_GAP} from '../points/findBuilding';
 import {confine} from './confine';
-import type {Match, Scope} from './match';
+import type {Match} from './match';
 
 /** 남문로69번길 leaves 남문로 at number 69. */
 const BRANCH = /^(.+?)(\d+)번길$/;
@@ -15,14 +16,14 @@ export function locateRoad(
   scope: Scope,
 ): Match | undefined {
   if (!number) return undefined;
-  const named = (wanted: string) =>
-    roads.get(wanted).filter(road => scope.includes(road.district));
-  const [road, rival] = named(name);
+  const [road, rival] = roads
+    .get(name)
+    .filter(each => isWithin(scope, each.district));
   if (rival) return undefined;
 
-  const spot = road && confine(findBuilding(road.points, number), road);
+  const spot = road && confine(findBuilding(road, number), road);
   // Road names recur all over the country, so the number must bear one out.
-  if (!scope.isNamed && spot?.precision !== 'exact') return undefined;
+  if (!isNamed(scope) && spot?.precision !== 'exact') return undefined;
   if (road && spot) {
     // Below ground is another address, though at the same point of the road.
     const precision = underground ? 'nearby' : spot.precision;
@@ -30,10 +31,12 @@ export function locateRoad(
   }
 
   const [, trunkName = '', at] = BRANCH.exec(name) ?? [];
-  const [trunk] = named(trunkName);
+  const [trunk] = roads
+    .get(trunkName)
+    .filter(each => isWithin(scope, each.district));
   const junction = toLotNumber(Number(at), 0);
   const start =
-    trunk && junction && confine(findBuilding(trunk.points, junction), trunk);
+    trunk && junction && confine(findBuilding(trunk, junction), trunk);
   if (!start || mainOf(number) > MAX_BUILDING_GAP) {
     return road && {place: road, number, underground};
   }

@@ -6,9 +6,10 @@ import {
 } from '../address/parseSite';
 import {findAreas, type Meaning, soleRiOf} from '../places/findAreas';
 import type {Gazetteer} from '../places/gazetteer';
+import {isNamed, type Scope} from '../places/scope';
 import {locateLot} from './locateLot';
 import {locateRoad} from './locateRoad';
-import type {Match, Scope} from './match';
+import type {Match} from './match';
 
 /** Tries the name that has the number, then the names before it. */
 export function locateSite(
@@ -17,15 +18,18 @@ export function locateSite(
   scope: Scope,
 ): Match | undefined {
   const {names, town} = site;
-  const find = (name: string) =>
-    findAreas(gazetteer, {name, town, includes: scope.includes});
   // With no district, an unknown first word may be a city elsewhere.
-  if (!scope.isNamed && names.length > 1 && find(names[0]!).length !== 1) {
+  if (
+    !isNamed(scope) &&
+    names.length > 1 &&
+    findAreas(gazetteer, {name: names[0]!, town, scope}).length !== 1
+  ) {
     return undefined;
   }
 
   let unplaced: Match | undefined;
-  for (const [at, name] of [...names.entries()].reverse()) {
+  for (let at = names.length - 1; at >= 0; at--) {
+    const name = names[at]!;
     const number = at === names.length - 1 ? site.number : undefined;
     if (number && looksLikeRoad(name)) {
       unplaced = locateRoad(gazetteer, name, site, scope);
@@ -34,17 +38,19 @@ export function locateSite(
     }
     // 성포동예술인아파트; but in 성포동 현대동아파트 the dong is already named.
     const estate =
-      scope.isNamed && at === 0 && looksLikeEstate(name)
+      isNamed(scope) && at === 0 && looksLikeEstate(name)
         ? /^.+?[동리]/.exec(name)?.[0]
         : undefined;
-    let meanings = find(estate ?? name);
+    let meanings = findAreas(gazetteer, {name: estate ?? name, town, scope});
     if (
       meanings.length === 0 &&
-      scope.isNamed &&
+      isNamed(scope) &&
       number &&
       names.length === 1
     ) {
-      meanings = respellings(name).flatMap(find);
+      meanings = respellings(name).flatMap(name =>
+        findAreas(gazetteer, {name, town, scope}),
+      );
     }
     if (meanings.length > 0) {
       const meaning = choose(meanings, scope);

@@ -10,13 +10,5 @@ export type Match = {
   spot?: Point & {precision: Precision; surveyed?: boolean};
 };
 
-/** Where an address may lie. */
-export type Scope = {
-  includes(district: string): boolean;
-  /** The address, or the row that holds it, names its district. */
-  isNamed: boolean;
-  gu?: string;
-};
-
 export const isPrecise = (match?: Match): boolean =>
   match?.spot !== undefined && match.spot.precision !== 'area';

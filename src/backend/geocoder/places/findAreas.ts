@@ -1,5 +1,6 @@
 import {type AdminDong, type Area, type Gazetteer, townKey} from './gazetteer';
 import {areasUnder} from './offices';
+import {isWithin, type Scope} from './scope';
 
 /** An administrative dong, with the legal dongs that it covers. */
 export type Office = AdminDong & {areas: Area[]};
@@ -7,8 +8,7 @@ export type Office = AdminDong & {areas: Area[]};
 /** One thing that a name can mean. It has an area, an office or both. */
 export type Meaning = {area?: Area; office?: Office};
 
-type Within = {includes(district: string): boolean};
-type Query = Within & {name: string; town?: string};
+type Query = {name: string; town?: string; scope: Scope};
 
 /** Every reading of a name that is as good as the best. Two are ambiguous. */
 export function findAreas(gazetteer: Gazetteer, query: Query): Meaning[] {
@@ -27,7 +27,10 @@ function asLegal({areasByName}: Gazetteer, query: Query): Meaning[] {
   const name = query.town ? query.name.replace(/동$/, '리') : query.name;
   return areasByName
     .get(name)
-    .filter(area => query.includes(area.district) && isInTown(query, area.town))
+    .filter(
+      area =>
+        isWithin(query.scope, area.district) && isInTown(query, area.town),
+    )
     .map(area => ({area}));
 }
 
@@ -37,7 +40,7 @@ function asAdministrative(gazetteer: Gazetteer, query: Query): Meaning[] {
   );
   const name = query.name.replace(/(?<=..)제(?=\d)/, '');
   for (const dong of gazetteer.adminDongs.get(name)) {
-    if (!query.includes(dong.district)) continue;
+    if (!isWithin(query.scope, dong.district)) continue;
     const office = {...dong, areas: areasUnder(gazetteer, dong)};
     const parent = meanings.find(({area}) => area?.district === dong.district);
     if (parent) parent.office = office;
@@ -50,7 +53,8 @@ function asFormer({formerNames}: Gazetteer, query: Query): Meaning[] {
   const areas = formerNames
     .get(query.name)
     .filter(
-      ({area, town}) => query.includes(area.district) && isInTown(query, town),
+      ({area, town}) =>
+        isWithin(query.scope, area.district) && isInTown(query, town),
     )
     .map(({area}) => area);
   return [...new Set(areas)].map(area => ({area}));
@@ -80,11 +84,11 @@ function parentNames(name: string): string[] {
 export function soleRiOf(
   gazetteer: Gazetteer,
   town: string,
-  within: Within,
+  scope: Scope,
 ): Area | undefined {
   const [ri, second] = gazetteer.areasByTown
     .get(town)
-    .filter(area => within.includes(area.district));
+    .filter(area => isWithin(scope, area.district));
   // Only boundaries show that the eup has no other ri.
   return ri?.shape && !second ? ri : undefined;
 }

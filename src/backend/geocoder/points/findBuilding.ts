@@ -3,6 +3,7 @@ import {
   findFix,
   type Fix,
   gapBetween,
+  type Method,
   type Neighbours,
   neighboursOf,
 } from './neighbours';
@@ -17,17 +18,19 @@ const SETBACK_M = 300;
 export const MAX_BUILDING_GAP = 30;
 const MAX_SPAN = 200;
 
+type Buildings = {points: PointTable};
+
+const METHOD: Method<Buildings> = {
+  isDoubtful: isOffRoad,
+  estimate: (_, number, around) => interpolate(number, around),
+};
+
 /** The building's own point, else an estimate along the road. */
 export function findBuilding(
-  road: PointTable,
+  road: Buildings,
   number: LotNumber,
 ): Fix | undefined {
-  return findFix(
-    road,
-    number,
-    point => isOffRoad(road, point),
-    neighbours => interpolate(number, neighbours),
-  );
+  return findFix(road, number, METHOD);
 }
 
 function canShareRoad(a: NumberedPoint, b: NumberedPoint): boolean {
@@ -36,8 +39,8 @@ function canShareRoad(a: NumberedPoint, b: NumberedPoint): boolean {
 }
 
 /** Too far from most of its neighbours for their numbers. */
-function isOffRoad(road: PointTable, building: NumberedPoint): boolean {
-  const {below, above} = neighboursOf(road, building.number);
+function isOffRoad({points}: Buildings, building: NumberedPoint): boolean {
+  const {below, above} = neighboursOf(points, building.number);
   const all = [...below, ...above];
   const against = all.filter(other => !canShareRoad(building, other)).length;
   // The building has a vote too, so of two that disagree neither is believed.

@@ -1,6 +1,12 @@
 import type {LotNumber} from '../address/lotNumber';
 import {estimateLot} from './estimateLot';
-import {findFix, type Fix, gapBetween, neighboursOf} from './neighbours';
+import {
+  findFix,
+  type Fix,
+  gapBetween,
+  type Method,
+  neighboursOf,
+} from './neighbours';
 import {metresApart} from './plane';
 import type {NumberedPoint, PointTable} from './pointTable';
 import {BORDER_SLACK_M, type Shape} from './shape';
@@ -14,14 +20,15 @@ const STRAY_M = 200;
 /** Witnesses agree if they are this many times nearer each other than it. */
 const AGREEMENT = 2;
 
+const METHOD: Method<Lots> = {
+  isDoubtful: isStray,
+  estimate: ({shape}, number, around) =>
+    estimateLot(number, around, shape?.centre),
+};
+
 /** The lot's own point, else an estimate. None if no lot is close enough. */
 export function findLot(lots: Lots, number: LotNumber): Fix | undefined {
-  return findFix(
-    lots.points,
-    number,
-    point => isStray(lots, point),
-    neighbours => estimateLot(number, neighbours, lots.shape?.centre),
-  );
+  return findFix(lots, number, METHOD);
 }
 
 /** Outside its dong, or far from neighbours that agree with each other. */
@@ -39,7 +46,9 @@ function isStray(lots: Lots, lot: NumberedPoint): boolean {
   const [before, after] = [below.filter(isWitness), above.filter(isWitness)];
   const agree = (a: NumberedPoint, b?: NumberedPoint) =>
     !!b && metresApart(a, b) < away / AGREEMENT;
-  if (before[0] && after[0]) return agree(before[0], after[0]);
+  if (before[0] && after[0]) {
+    return agree(before[0], after[0]) || isOutvoted(lot, before, after);
+  }
   // At the end of a run, the numbering may truly have moved on.
   const [first, second, third] = [...before, ...after];
   return (
@@ -48,4 +57,21 @@ function isStray(lots: Lots, lot: NumberedPoint): boolean {
     (gapBetween(second!.number, lot.number) === 0 ||
       (away > 1500 && agree(first, third)))
   );
+}
+
+/** Most witnesses lie together elsewhere, though the closest may be strays too. */
+function isOutvoted(
+  lot: NumberedPoint,
+  before: NumberedPoint[],
+  after: NumberedPoint[],
+): boolean {
+  return before.some(witness => {
+    const reach = metresApart(lot, witness) / (2 * AGREEMENT);
+    const [low = 0, high = 0] = [before, after].map(
+      side => side.filter(other => metresApart(witness, other) < reach).length,
+    );
+    return (
+      low >= 2 && high >= 2 && low + high > (before.length + after.length) / 2
+    );
+  });
 }

@@ -21,51 +21,84 @@ const PER_SIDE = 4;
 export const gapBetween = (a: LotNumber, b: LotNumber): number =>
   Math.abs(mainOf(a) - mainOf(b));
 
-/** `isSound` leaves points out. 산 lots are numbered apart from the others. */
-export function neighboursOf(
-  table: PointTable,
-  number: LotNumber,
-  isSound: (point: NumberedPoint) => boolean = () => true,
-): Neighbours {
-  const start = table.search(number);
-  const walk = (from: number, step: number) => {
-    const side: NumberedPoint[] = [];
-    for (let index = from; side.length < PER_SIDE; index += step) {
-      const point = table.at(index);
-      if (!point || isMountain(point.number) !== isMountain(number)) break;
-      if (point.number === number || table.repeats(index)) continue;
-      if (isSound(point)) side.push(point);
+/** How one kind of table is screened and bridged. */
+export type Method<Place> = {
+  isDoubtful(place: Place, point: NumberedPoint): boolean;
+  estimate(
+    place: Place,
+    number: LotNumber,
+    around: Neighbours,
+  ): Fix | undefined;
+};
+
+type Numbered = {points: PointTable};
+type Judge = {accepts(point: NumberedPoint): boolean};
+
+/** A point is judged once, and only when an address comes near it. */
+class Verdicts<Place> implements Judge {
+  private readonly known = new Map<LotNumber, boolean>();
+
+  constructor(
+    private readonly place: Place,
+    private readonly method: Method<Place>,
+  ) {}
+
+  accepts(point: NumberedPoint): boolean {
+    if (point.surveyed) return true;
+    let verdict = this.known.get(point.number);
+    if (verdict === undefined) {
+      verdict = !this.method.isDoubtful(this.place, point);
+      this.known.set(point.number, verdict);
     }
-    return side;
-  };
-  return {below: walk(start - 1, -1), above: walk(start, 1)};
+    return verdict;
+  }
 }
 
-type Doubt = (point: NumberedPoint) => boolean;
-const verdicts = new WeakMap<PointTable, Map<LotNumber, boolean>>();
+const judges = new WeakMap<PointTable, Judge>();
 
-/**
- * The number's own point if it is sound, else `estimate` from its sound
- * neighbours. A point is judged once, and only when an address comes near it.
- */
-export function findFix(
-  table: PointTable,
+/** The number's own point if it is sound, else one from sound neighbours. */
+export function findFix<Place extends Numbered>(
+  place: Place,
   number: LotNumber,
-  isDoubtful: Doubt,
-  estimate: (neighbours: Neighbours) => Fix | undefined,
+  method: Method<Place>,
 ): Fix | undefined {
-  const known = verdicts.get(table) ?? new Map<LotNumber, boolean>();
-  verdicts.set(table, known);
-  const isSound = (point: NumberedPoint) => {
-    if (point.surveyed) return true;
-    const verdict = known.get(point.number) ?? !isDoubtful(point);
-    known.set(point.number, verdict);
-    return verdict;
-  };
-  const own = table.find(number);
-  if (own && isSound(own)) {
+  const {points} = place;
+  let judge = judges.get(points);
+  if (!judge) judges.set(points, (judge = new Verdicts(place, method)));
+  const own = points.find(number);
+  if (own && judge.accepts(own)) {
     const {lat, lng, surveyed} = own;
     return {lat, lng, surveyed, precision: 'exact', gap: 0};
   }
-  return estimate(neighboursOf(table, number, isSound));
+  return method.estimate(place, number, neighboursOf(points, number, judge));
+}
+
+export function neighboursOf(
+  table: PointTable,
+  number: LotNumber,
+  judge?: Judge,
+): Neighbours {
+  const start = table.search(number);
+  return {
+    below: walk(table, number, start - 1, -1, judge),
+    above: walk(table, number, start, 1, judge),
+  };
+}
+
+function walk(
+  table: PointTable,
+  number: LotNumber,
+  from: number,
+  step: number,
+  judge?: Judge,
+): NumberedPoint[] {
+  const side: NumberedPoint[] = [];
+  for (let index = from; side.length < PER_SIDE; index += step) {
+    const point = table.at(index);
+    // 산 lots are numbered apart from the others.
+    if (!point || isMountain(point.number) !== isMountain(number)) break;
+    if (point.number === number || table.repeats(index)) continue;
+    if (!judge || judge.accepts(point)) side.push(point);
+  }
+  return side;
 }

@@ -31,7 +31,10 @@ export async function readReference(dataDir: string): Promise<Gazetteer> {
   for (const file of await listParcelFiles(dataDir)) {
     await readCadastre(file, gazetteer);
   }
-  if (gazetteer.areas.length === 0) {
+  const hasPositions =
+    gazetteer.areas.some(area => area.shape ?? area.points.size > 0) ||
+    [...gazetteer.roads].length > 0;
+  if (!hasPositions) {
     throw new OperatorError(
       `${dataDir} has no reference data to place addresses with. Download the ` +
         'cadastre (연속지적도형정보, AL_D002) for Seoul and Gyeonggi from ' +
