@@ -13,7 +13,7 @@ export async function* readGeoJson(file: string): AsyncIterable<Shape> {
   for await (const text of secondLevelObjects(file)) {
     const member: Feature | NamedCrs = JSON.parse(text);
     if (member.type === 'name') toLngLat = projectionNamed(member);
-    if (member.type !== 'Feature') continue;
+    if (!('geometry' in member)) continue;
 
     const rings = ringsOf(member.geometry)
       .filter(ring => ring.length >= 3)
@@ -58,7 +58,12 @@ function ringsOf(geometry: Geometry | null): Position[][] {
 
 function flatten(positions: Position[]): number[] {
   const ring: number[] = [];
-  for (const position of positions) ring.push(+position[0]!, +position[1]!);
+  for (const [x, y] of positions) {
+    if (typeof x !== 'number' || typeof y !== 'number') {
+      throw new Error(`${JSON.stringify([x, y])} is not a pair of numbers`);
+    }
+    ring.push(x, y);
+  }
   return ring;
 }
 

@@ -140,6 +140,11 @@ describe('GeoJSON', () => {
     );
   });
 
+  it('keeps a feature whose type is missing', async () => {
+    const text = collection([{...feature({}), type: undefined}, feature({})]);
+    expect(await read('a.geojson', text)).toHaveLength(2);
+  });
+
   it('follows a crs member', async () => {
     const crs = {
       type: 'name',
@@ -164,6 +169,10 @@ describe('GeoJSON', () => {
   it.each([
     ['cut short', collection([feature({}), feature({})]).slice(0, -30)],
     ['outside Korea', collection([feature({}, square(37.5, 127, 0.001))])],
+    [
+      'not a pair of numbers',
+      collection([feature({}, [[null, 37], ...square(127, 37, 1)])]),
+    ],
     ['no polygons', collection([])],
   ])('refuses a file: %s', async (cause, text) => {
     await expect(read('a.geojson', text)).rejects.toThrow(cause);
