@@ -27,7 +27,9 @@ export async function readLegalCodes(
 ): Promise<void> {
   const codes: LegalCode[] = [];
   const rows = await readTable(path, SHAPE);
-  const readDate = dateReader(() => rows.map(row => row.created));
+  const readDate = dateReader(() =>
+    rows.flatMap(row => [row.created, row.abolished]),
+  );
   // Thousands of rows share a few hundred dates.
   const days = new Map<string, number>();
   const dayOf = (text: string) => {
@@ -40,7 +42,9 @@ export async function readLegalCodes(
     if (!sigungu || !row.dong) continue;
     if (isTown(row.dong)) gazetteer.townsByName.add(row.dong, sigungu.district);
     if (isTown(row.dong) && !row.ri) continue;
-    if (!/^\d{10}$/.test(row.code)) {
+    // A spreadsheet may group the digits. Its 4.11E+09 has lost some.
+    const code = row.code.replace(/[.,]0{1,2}$|[,.\s]/g, '');
+    if (!/^\d{10}$/.test(code)) {
       throw new OperatorError(
         `Cannot read ${path}: the code in row ${row.line} is not ten digits.`,
       );
@@ -48,7 +52,7 @@ export async function readLegalCodes(
     codes.push({
       district: sigungu.district,
       gu: sigungu.gu,
-      code: row.code,
+      code,
       fullName: `${row.dong} ${row.ri}`.trim(),
       created: dayOf(row.created),
       abolished: /\d/.test(row.abolished) ? dayOf(row.abolished) : undefined,

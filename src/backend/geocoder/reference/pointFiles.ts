@@ -6,7 +6,7 @@ import {toLotNumber} from '../address/lotNumber';
 import {type Sigungu, sigunguOfRow} from '../address/sigungu';
 import type {Gazetteer} from '../places/gazetteer';
 import type {PointTable} from '../points/pointTable';
-import {findRuns} from './runs';
+import {eachRow, findRuns} from './runs';
 
 type Layout = {
   /** The headings, in the order of the documented file. */
@@ -58,14 +58,10 @@ async function readPoints(path: string, layout: Layout): Promise<void> {
   const headings = Object.values(layout.columns).flat();
   const runs = findRuns(await readText(path), headings);
   if (!runs) return readAnyLayout(path, layout);
-  for (const {sido, sigungu, name, rows} of runs) {
+  for (const {sido, sigungu, name, lines} of runs) {
     const owner = sigunguOfRow(sido, sigungu);
     const table = owner && layout.tableOf(owner, name);
-    table?.addLater(() => {
-      for (const [lng, lat, sub, main, mountain] of rows()) {
-        addPoint(table, main!, sub!, mountain === 1, {lat: lat!, lng: lng!});
-      }
-    });
+    table?.addLater(() => eachRow(lines, addPoint.bind(null, table)));
   }
 }
 

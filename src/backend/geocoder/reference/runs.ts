@@ -1,10 +1,12 @@
+import type {Point} from '../../../domain/geo';
+
 /** Consecutive rows of one dong or road. */
 export type Run = {
   sido: string;
   sigungu: string;
   name: string;
-  /** Each row's numbers, last column first. */
-  rows(): number[][];
+  /** The rows' lines, for `eachRow`. */
+  lines: string;
 };
 
 const NAME = '([가-힣][가-힣\\d· .]*)';
@@ -31,15 +33,19 @@ export function findRuns(text: string, headings: string[]): Run[] | undefined {
   for (run.lastIndex = header[0].length; run.lastIndex < text.length;) {
     const match = run.exec(text);
     if (!match) return undefined;
-    const [lines, prefix = '', sido = '', sigungu = '', name = ''] = match;
-    const rows = () =>
-      lines
-        .trimEnd()
-        .split('\n')
-        .map(line =>
-          line.slice(prefix.length).split(',').map(Number).reverse(),
-        );
-    runs.push({sido, sigungu, name, rows});
+    const [lines, , sido = '', sigungu = '', name = ''] = match;
+    runs.push({sido, sigungu, name, lines});
   }
   return runs;
+}
+
+const ROW = /,(?:([01]),)?(\d+),(\d+),([\d.]+),([\d.]+)\r?\n/g;
+
+export function eachRow(
+  lines: string,
+  visit: (main: number, sub: number, mountain: boolean, point: Point) => void,
+): void {
+  for (let row; (row = ROW.exec(lines));) {
+    visit(+row[2]!, +row[3]!, row[1] === '1', {lat: +row[4]!, lng: +row[5]!});
+  }
 }
