@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 
-import {findDistrict} from '../../domain/districts';
+import {sigunguOfRow} from '../geocoder/address/sigungu';
 
-const name = v.nullish(v.string());
+const name = v.pipe(v.nullish(v.string(), ''), v.normalize(), v.trim());
 
 const ring = v.pipe(
   v.array(
@@ -19,7 +19,7 @@ const ring = v.pipe(
 
 const BoundarySchema = v.object({
   type: v.literal('Feature'),
-  properties: v.object({sido: name, sigungu: name, city: name}),
+  properties: v.object({sido: name, sigungu: name}),
   geometry: v.variant('type', [
     v.object({type: v.literal('Polygon'), coordinates: v.array(ring)}),
     v.object({
@@ -34,12 +34,8 @@ export const BoundariesSchema = v.object({features: v.array(BoundarySchema)});
 
 export type Boundary = v.InferOutput<typeof BoundarySchema>;
 
-/** Which of the 56 a boundary belongs to. Other cities have a 중구 too. */
+/** Which of the 56 a boundary belongs to, by the geocoder's own rule. */
 export function districtOf({properties}: Boundary): string | undefined {
-  const {sido, sigungu, city} = properties;
-  const [first = ''] = (city ?? sigungu ?? '').normalize().trim().split(' ');
-  const district = findDistrict(first);
-  return district?.sido.startsWith(sido?.normalize() ?? '')
-    ? district.name
-    : undefined;
+  const {sido, sigungu} = properties;
+  return sigunguOfRow(sido, sigungu)?.district;
 }

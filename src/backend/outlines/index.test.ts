@@ -38,16 +38,17 @@ function outlinesOf(content) {
 
 test("a city's gu become one outline, labelled on its mainland", async () => {
   const {features} = await outlinesOf([
-    square({city: '안산시'}, 126, 0.01),
-    square({city: '안산시'}, 126.2, 0.00001),
+    square({sigungu: '안산시'}, 126, 0.01),
+    square({sigungu: '안산시'}, 126.2, 0.00001),
     square({sigungu: '안산시 단원구'}, 126.5),
-    square({sigungu: '안산시 상록구'}, 126.75),
+    square({sigungu: '\t안산시\n상록구'}, 126.75),
   ]);
   expect(features).toHaveLength(1);
   const [{properties, geometry}] = features;
   expect(properties.district).toBe('안산시');
   expect(geometry.coordinates.map(polygon => polygon.length)).toEqual([1, 1]);
   expect(properties.label[0]).toBeGreaterThan(126.5);
+  expect(geometry.coordinates.flat(2)).toContainEqual([127, 37]);
 });
 
 test("another city's 중구 is left out", async () => {
@@ -66,7 +67,7 @@ test('no file gives no outlines', async () => {
 test.for([
   ['{"features": [', /sigungu\.geojson/],
   [[square({name: 'x'}, 127)], /no feature names a district/],
-  [[square({city: '중구'}, 198_000)], /WGS84/],
+  [[square({sigungu: '중구'}, 198_000)], /WGS84/],
 ])('a bad file is named, with its fault (%#)', async ([content, message]) => {
   await expect(outlinesOf(content)).rejects.toThrow(message);
 });
