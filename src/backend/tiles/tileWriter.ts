@@ -1,11 +1,12 @@
 import {mkdirSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
+import {setImmediate} from 'node:timers/promises';
 
 import {Bitmap} from './bitmap';
 import {encodePng} from './png';
 
 /** Enough to keep Node's thread pool busy while the next tiles are drawn. */
-const MAX_PENDING = 24;
+const MAX_PENDING = 48;
 
 /** Compresses and saves tiles in the background, reusing their bitmaps. */
 export class TileWriter {
@@ -43,6 +44,8 @@ export class TileWriter {
     // A failure is thrown when its turn to be awaited comes.
     saving.catch(() => {});
     this.pending.push(saving);
+    // Compression takes several turns of the event loop, and stalls without them.
+    await setImmediate();
     if (this.pending.length >= MAX_PENDING) await this.pending.shift();
   }
 
