@@ -79,7 +79,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['src/**'],
+    files: ['src/**/*.{ts,tsx}'],
     ignores: TESTS,
     rules: {
       'import-x/no-restricted-paths': ['error', {zones: ZONES}],
@@ -87,7 +87,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['src/{domain,frontend}/**'],
+    files: ['src/{domain,frontend}/**/*.{ts,tsx}'],
     ignores: TESTS,
     rules: {
       'import-x/no-nodejs-modules': 'error',

@@ -1,0 +1,36 @@
+import * as BackgroundTask from 'expo-background-task';
+import * as TaskManager from 'expo-task-manager';
+
+import {WORKS_DATASET} from '../../domain/dataset';
+import type {Services} from './services';
+
+export const SYNC_TASK = 'sync-works';
+
+/** The system decides when the task really runs; this is only the least gap. */
+const INTERVAL_MINUTES = 180;
+
+/** Looks for new works while the app is closed, for as long as alerts are on. */
+export function defineBackgroundSync({
+  client,
+  queries,
+  subscription,
+}: Services): void {
+  TaskManager.defineTask(SYNC_TASK, () =>
+    client.fetchQuery(queries.dataset(WORKS_DATASET)).then(
+      () => BackgroundTask.BackgroundTaskResult.Success,
+      () => BackgroundTask.BackgroundTaskResult.Failed,
+    ),
+  );
+
+  function schedule({enabled}: {enabled: boolean}) {
+    const change = enabled
+      ? BackgroundTask.registerTaskAsync(SYNC_TASK, {
+          minimumInterval: INTERVAL_MINUTES,
+        })
+      : BackgroundTask.unregisterTaskAsync(SYNC_TASK);
+    // Where background work is restricted, alerts still come on opening the app.
+    change.catch(console.warn);
+  }
+  schedule(subscription.state.getState());
+  subscription.state.subscribe(schedule);
+}

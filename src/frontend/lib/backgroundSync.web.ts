@@ -1,0 +1,2 @@
+/** A closed page runs nothing. Browsers sync on opening and on return. */
+export function defineBackgroundSync(): void {}
