@@ -1,0 +1,191 @@
+import {
+  Camera,
+  Images,
+  type MapState,
+  MapView,
+  type ShapeSource,
+} from '@rnmapbox/maps';
+import {
+  type ComponentRef,
+  type ReactNode,
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import {useIntl} from 'react-intl';
+import {StyleSheet} from 'react-native';
+
+import {useLatest} from '../../hooks/useLatest';
+import {MAX_ZOOM, MIN_ZOOM, STREET_ZOOM} from '../../lib/map/camera';
+import {IMAGE_SCALE} from '../../lib/map/groups';
+import {MARKER_IMAGES} from '../../lib/map/images';
+import {OUTLINE_STYLE} from '../../lib/map/outlineOverlays';
+import {PROJECTS} from '../../lib/map/overlays';
+import type {
+  Base,
+  Camera as CameraPosition,
+  Viewport,
+} from '../../lib/map/types';
+import {NativeOverlay} from './NativeOverlay';
+import {type MapCanvasProps, MOVE_MS} from './props';
+import {useMapboxReady} from './useMapboxReady';
+
+/** The classic styles: `localizeLabels` does not work on the newer ones. */
+const STYLES: Record<Base, {styleURL: string} | {styleJSON: string}> = {
+  streets: {styleURL: 'mapbox://styles/mapbox/streets-v12'},
+  satellite: {styleURL: 'mapbox://styles/mapbox/satellite-streets-v12'},
+  outline: {
+    styleJSON: JSON.stringify({
+      ...OUTLINE_STYLE,
+      glyphs: 'mapbox://fonts/mapbox/{fontstack}/{range}.pbf',
+    }),
+  },
+};
+
+export const STYLE_TIMEOUT_MS = 8000;
+
+const IMAGES = Object.fromEntries(
+  Object.entries(MARKER_IMAGES).map(([name, image]) => [
+    name,
+    {image, scale: IMAGE_SCALE},
+  ]),
+);
+
+function toStop({center, zoom}: CameraPosition) {
+  return {centerCoordinate: [center.lng, center.lat], zoomLevel: zoom};
+}
+
+function toViewport({properties: {center, zoom, bounds}}: MapState): Viewport {
+  const [lng = 0, lat = 0] = center;
+  return {
+    center: {lat, lng},
+    zoom,
+    bounds: [...bounds.sw, ...bounds.ne] as Viewport['bounds'],
+  };
+}
+
+export function MapCanvas(props: MapCanvasProps): ReactNode {
+  return useMapboxReady() && <MapboxCanvas {...props} />;
+}
+
+function MapboxCanvas({
+  ref,
+  base,
+  ground,
+  overlays: ours,
+  initialCamera,
+  still,
+  bottomInset = 0,
+  ...handlers
+}: MapCanvasProps) {
+  const {locale} = useIntl();
+  const camera = useRef<ComponentRef<typeof Camera>>(null);
+  const projects = useRef<ShapeSource>(null);
+  const latest = useLatest(handlers);
+  const [defaults] = useState(() => toStop(initialCamera));
+  const labels = useMemo(
+    () => (base === 'outline' ? undefined : {locale}),
+    [base, locale],
+  );
+
+  // Layers belong to a style, so they are mounted anew once each one has loaded.
+  const [style, setStyle] = useState({base, loaded: false});
+  if (style.base !== base) setStyle({base, loaded: false});
+  const loaded = style.base === base && style.loaded;
+
+  useEffect(() => {
+    if (loaded || base === 'outline') return;
+    const timer = setTimeout(
+      () => latest.current.onBaseFailed(),
+      STYLE_TIMEOUT_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [base, loaded, latest]);
+
+  useImperativeHandle(
+    ref,
+    () => ({
+      moveTo: to =>
+        camera.current?.setCamera({
+          ...toStop(to),
+          animationMode: 'easeTo',
+          animationDuration: MOVE_MS,
+        }),
+      expansionZoom: async cluster =>
+        (await projects.current?.getClusterExpansionZoom(cluster)) ??
+        STREET_ZOOM,
+    }),
+    [],
+  );
+
+  const onPressProjects = useCallback<
+    NonNullable<ShapeSource['props']['onPress']>
+  >(
+    ({features, coordinates}) =>
+      latest.current.onTap?.(features, {
+        lat: coordinates.latitude,
+        lng: coordinates.longitude,
+      }),
+    [latest],
+  );
+
+  const overlays = base === 'outline' ? [...ground, ...ours] : ours;
+  // An overlay that comes later must still go under the markers.
+  const top = overlays.findIndex(({id}) => id === PROJECTS);
+  const underMarkers = overlays[top]?.layers[0]?.id;
+
+  return (
+    <MapView
+      {...STYLES[base]}
+      testID="map"
+      style={StyleSheet.absoluteFill}
+      projection="mercator"
+      localizeLabels={labels}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      scrollEnabled={!still}
+      zoomEnabled={!still}
+      // A surface would not scroll or fade with the screen around it.
+      surfaceView={!still}
+      scaleBarEnabled={!still}
+      scaleBarPosition={{left: 12, bottom: bottomInset + 40}}
+      logoPosition={{left: 8, bottom: bottomInset + 8}}
+      attributionPosition={{left: 96, bottom: bottomInset + (still ? 0 : 4)}}
+      onDidFinishLoadingStyle={() => setStyle({base, loaded: true})}
+      // Once the style is there, an error is a tile's, and the last view stays.
+      onMapLoadingError={() =>
+        !loaded && base !== 'outline' && handlers.onBaseFailed()
+      }
+      onCameraChanged={state =>
+        handlers.onMove?.(toViewport(state), state.gestures.isGestureActive)
+      }
+      onPress={({
+        geometry: {
+          coordinates: [lng = 0, lat = 0],
+        },
+      }) => handlers.onTap?.([], {lat, lng})}>
+      <Camera
+        ref={camera}
+        defaultSettings={defaults}
+        minZoomLevel={MIN_ZOOM}
+        maxZoomLevel={MAX_ZOOM}
+      />
+      {loaded && <Images images={IMAGES} />}
+      {loaded &&
+        overlays.map((overlay, index) => (
+          <NativeOverlay
+            key={overlay.id}
+            overlay={overlay}
+            belowLayerID={index < top ? underMarkers : undefined}
+            {...(index === top && {
+              sourceRef: projects,
+              onPress: onPressProjects,
+            })}
+          />
+        ))}
+    </MapView>
+  );
+}

@@ -1,0 +1,15 @@
+import type {ReactNode} from 'react';
+
+import type {Project} from '../../domain/project';
+import {Sheet} from './Sheet';
+import {SiteLinkRows} from './SiteLinkRows';
+
+type Props = {project: Project; onClose: () => void};
+
+export function ViewOnSiteSheet({project, onClose}: Props): ReactNode {
+  return (
+    <Sheet title={project.name} text={project.address} onClose={onClose}>
+      <SiteLinkRows project={project} onDone={onClose} />
+    </Sheet>
+  );
+}
