@@ -1,0 +1,105 @@
+import type {ReactNode} from 'react';
+import {useIntl} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
+
+import {ActiveFilters} from '../../components/ActiveFilters';
+import {DatasetChips} from '../../components/DatasetChips';
+import {EmptyState} from '../../components/EmptyState';
+import {FilterButton} from '../../components/Filter/FilterButton';
+import {Notice} from '../../components/Notice';
+import {RequireData} from '../../components/RequireData';
+import {ResultCount} from '../../components/ResultCount';
+import {SearchField} from '../../components/SearchField';
+import {useServices} from '../../contexts/ServicesContext';
+import {useCatalogue, useProjectQuery} from '../../hooks/useCatalogue';
+import {useFilter} from '../../hooks/useFilter';
+import {useLocation} from '../../hooks/useLocation';
+import {useResultNotes} from '../../hooks/useResultNotes';
+import {defineMessages} from '../../lib/defineMessages';
+import {colors} from '../../lib/theme';
+import {ProjectList} from './ProjectList';
+import {SortButton} from './SortButton';
+
+const m = defineMessages({
+  search: {
+    id: 'list.search',
+    description: "Label of the list's search field",
+    defaultMessage: 'Search name, district or dong',
+  },
+});
+
+function Results() {
+  const intl = useIntl();
+  const store = useServices().filter;
+  const filter = useFilter();
+  const catalogue = useCatalogue();
+  const query = useProjectQuery();
+  const {position} = useLocation();
+
+  // "Near me" lapses when the permission is taken away.
+  const sort = filter.sort === 'distance' && !position ? 'stage' : filter.sort;
+  const matches = query.matches(filter);
+  const {uncovered, empty} = useResultNotes(catalogue, filter, matches);
+
+  return (
+    <View style={styles.screen}>
+      <View style={styles.header}>
+        <SearchField
+          label={intl.formatMessage(m.search)}
+          text={filter.query}
+          onChange={text => store.change({query: text})}
+        />
+        <DatasetChips active={filter.datasets} />
+        <ActiveFilters criteria={filter} />
+        <View style={styles.tools}>
+          <ResultCount
+            catalogue={catalogue}
+            matches={matches}
+            style={styles.count}
+          />
+          <SortButton sort={sort} />
+          <FilterButton criteria={filter} />
+        </View>
+      </View>
+      {empty ? (
+        <EmptyState icon="magnify" {...empty} />
+      ) : (
+        <>
+          {uncovered && <Notice icon="information-outline" text={uncovered} />}
+          <ProjectList
+            projects={query.sorted(matches, sort, position)}
+            filter={filter}
+            origin={position}
+          />
+        </>
+      )}
+    </View>
+  );
+}
+
+export function ListScreen(): ReactNode {
+  return (
+    <RequireData>
+      <Results />
+    </RequireData>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {flex: 1},
+  header: {
+    paddingTop: 10,
+    paddingBottom: 2,
+    gap: 1,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.hairline,
+  },
+  tools: {
+    paddingHorizontal: 16,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+  },
+  count: {flexGrow: 1, flexBasis: 70, paddingLeft: 4},
+});
