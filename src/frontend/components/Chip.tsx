@@ -57,7 +57,7 @@ export function Chip({
 }
 
 const styles = StyleSheet.create({
-  target: {justifyContent: 'center', maxWidth: 288, flexShrink: 1},
+  target: {justifyContent: 'center', maxWidth: 288},
   pill: {
     minHeight: 36,
     borderRadius: 30,

@@ -85,7 +85,7 @@ export const ProjectRow = memo(function ProjectRow({
             label={describePhase(intl, project)}
           />
           {scale ? (
-            <Text variant="quiet" color={colors.ink}>
+            <Text variant="quiet" color={colors.ink} style={styles.scale}>
               {scale}
             </Text>
           ) : null}
@@ -138,6 +138,7 @@ export const rowStyles = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
+  scale: {flexShrink: 1},
   edge: {
     minWidth: 68,
     maxWidth: '30%',

@@ -1,6 +1,6 @@
 import {type ReactNode, useMemo} from 'react';
 import {useIntl} from 'react-intl';
-import type {StyleProp, TextStyle} from 'react-native';
+import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 
 import type {Catalogue} from '../../domain/query/catalogue';
 import {defineMessages} from '../lib/defineMessages';
@@ -22,7 +22,7 @@ const m = defineMessages({
 type Props = {
   catalogue: Catalogue;
   matches: number[];
-  style?: StyleProp<TextStyle>;
+  style?: StyleProp<ViewStyle>;
 };
 
 export function ResultCount({catalogue, matches, style}: Props): ReactNode {
@@ -32,19 +32,29 @@ export function ResultCount({catalogue, matches, style}: Props): ReactNode {
     [catalogue, matches],
   );
   return (
-    <Text
+    <View
       testID="result-count"
-      variant="label"
+      accessible
       aria-live="polite"
-      style={style}>
-      {intl.formatMessage(m.total, {count: matches.length})}
+      style={[styles.count, style]}>
+      <Text variant="label">
+        {intl.formatMessage(m.total, {count: matches.length})}
+      </Text>
       {unplaced > 0 && (
-        <Text
-          variant="quiet"
-          style={{
-            fontWeight: '400',
-          }}>{` · ${intl.formatMessage(m.unplaced, {count: unplaced})}`}</Text>
+        <Text variant="quiet" style={styles.unplaced}>
+          {intl.formatMessage(m.unplaced, {count: unplaced})}
+        </Text>
       )}
-    </Text>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  count: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 6,
+  },
+  unplaced: {fontSize: 12, lineHeight: 16},
+});

@@ -1,13 +1,20 @@
 import type {IntlShape} from 'react-intl';
 
 import korean from '../../../messages/ko.json';
+import {koreanDay} from '../../domain/dates';
 import {localityOf} from '../../domain/locality';
 import {isWork, type Project} from '../../domain/project';
+import {scheduleOf} from '../../domain/schedule';
 import {phaseOf} from '../../domain/stage';
 import {defineMessages} from './defineMessages';
 import {districtLabel, phaseLabel, typeLabel} from './labels';
 
 const m = defineMessages({
+  asOf: {
+    id: 'project.asOf',
+    description: 'After the period of a work whose planned end has passed',
+    defaultMessage: 'status as of {date}',
+  },
   planned: {
     id: 'project.planned',
     description: 'The planned number of homes, in a row or card',
@@ -38,12 +45,14 @@ export function formatDay(intl: IntlShape, moment: string | number): string {
   });
 }
 
+function dotted(day: string): string {
+  return day.replace(/-/g, '.');
+}
+
 /** `2024.05.13 ~ 2025.06.30`, with `?` for a missing end. */
 export function describePeriod({startDate, endDate}: Project): string | null {
   if (startDate === null && endDate === null) return null;
-  return [startDate, endDate]
-    .map(day => day?.replace(/-/g, '.') ?? '?')
-    .join(' ~ ');
+  return [startDate, endDate].map(day => (day ? dotted(day) : '?')).join(' ~ ');
 }
 
 /** The stage or status, and the source's own word where that says more. */
@@ -56,6 +65,15 @@ export function describePhase(intl: IntlShape, project: Project): string {
   // 조합설립 is only a shorter 조합설립인가, but 건축심의 is news.
   const restates = korean[`phase.${phase}`].includes(stageText);
   return restates ? label : `${label} (${stageText})`;
+}
+
+/** The source's address. Seoul's feed leaves out the district, so it is added. */
+export function describeAddress({dataset, address, district}: Project): string {
+  return dataset === 'seoul_renewal' &&
+    address !== '' &&
+    !address.includes(district)
+    ? `${district} ${address}`
+    : address;
 }
 
 export function describePlace(intl: IntlShape, project: Project): string {
@@ -76,8 +94,18 @@ export function describePlaceAndType(
 /** What follows the badge: a zone's households, a work's authority and period. */
 export function describeScale(intl: IntlShape, project: Project): string {
   const {households, existingHouseholds} = project;
-  if (isWork(project))
-    return joinFacts(project.orderingAuthority, describePeriod(project));
+  if (isWork(project)) {
+    // "In progress" beside a past end date is only as good as the data's date.
+    const stale = scheduleOf(project, Date.now())?.state === 'end_passed';
+    return joinFacts(
+      project.orderingAuthority,
+      describePeriod(project),
+      stale &&
+        intl.formatMessage(m.asOf, {
+          date: dotted(koreanDay(project.updatedAt)),
+        }),
+    );
+  }
   if (households !== null)
     return intl.formatMessage(m.planned, {count: households});
   return existingHouseholds === null

@@ -68,5 +68,10 @@ export function Tabs(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  label: {fontSize: 12, lineHeight: 16, fontWeight: '600'},
+  label: {
+    fontFamily: 'System',
+    fontSize: 12,
+    lineHeight: 16,
+    fontWeight: '600',
+  },
 });

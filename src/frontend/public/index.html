@@ -17,6 +17,8 @@
       }
       #root {
         display: flex;
+        position: relative;
+        overflow: clip;
         max-width: 720px;
         margin: 0 auto;
         background: #fff;

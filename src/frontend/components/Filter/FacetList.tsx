@@ -4,6 +4,7 @@ import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 
 import type {Facets} from '../../../domain/filter';
+import {isRenewalType} from '../../../domain/project';
 import type {FacetOption} from '../../../domain/query/facetOptions';
 import {parseTerms} from '../../../domain/search/terms';
 import {filterTexts} from '../../../domain/search/textIndex';
@@ -39,6 +40,12 @@ const m = defineMessages({
     description: 'Another tab has no options',
     defaultMessage: "The data that is switched on doesn't give this.",
   },
+  noCategories: {
+    id: 'facet.noCategories',
+    description: 'Works are on, but none has a category',
+    defaultMessage:
+      'The construction data gives no categories, so picking a type hides every work.',
+  },
   hidden: {
     id: 'facet.hidden',
     description: 'Under the option for finished works',
@@ -50,6 +57,7 @@ type Props = {
   facet: keyof Facets;
   options: FacetOption[];
   chosen: string[];
+  worksOn: boolean;
   onToggle: (value: string) => void;
 };
 
@@ -57,6 +65,7 @@ export function FacetList({
   facet,
   options,
   chosen,
+  worksOn,
   onToggle,
 }: Props): ReactNode {
   const intl = useIntl();
@@ -67,6 +76,11 @@ export function FacetList({
       parseTerms(search),
     ),
   );
+  const noCategories =
+    facet === 'types' &&
+    worksOn &&
+    options.length > 0 &&
+    options.every(({value}) => isRenewalType(value));
   const lacking = facet === 'authorities' ? m.noAuthorities : m.noOptions;
 
   return (
@@ -122,6 +136,13 @@ export function FacetList({
             onPress={() => onToggle(value)}
           />
         )}
+        ListFooterComponent={
+          noCategories ? (
+            <Text variant="quiet" style={styles.group}>
+              {intl.formatMessage(m.noCategories)}
+            </Text>
+          ) : null
+        }
         ListEmptyComponent={
           <Text color={colors.muted} centered style={styles.empty}>
             {intl.formatMessage(options.length > 0 ? m.noMatch : lacking)}

@@ -3,6 +3,7 @@ import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {WORKS_DATASET} from '../../../domain/dataset';
 import {type Criteria, type Facets, NO_FACETS} from '../../../domain/filter';
 import {activeFacets} from '../../../domain/query/activeFacets';
 import {facetOptions} from '../../../domain/query/facetOptions';
@@ -70,6 +71,7 @@ export function FilterSheet({
         facet={facet}
         options={options}
         chosen={draft[facet]}
+        worksOn={criteria.datasets.includes(WORKS_DATASET)}
         onToggle={value =>
           setDraft({...draft, [facet]: toggled(draft[facet], value)})
         }

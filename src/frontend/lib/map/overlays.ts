@@ -37,7 +37,7 @@ export function projectsOverlay({data}: Markers): Overlay {
       data,
       cluster: true,
       clusterMaxZoom: STREET_ZOOM - 1,
-      clusterRadius: 54,
+      clusterRadius: 44,
       clusterProperties: CLUSTER_SUMS,
     },
     layers: PROJECT_LAYERS,

@@ -12,7 +12,7 @@ import {
 import {Section} from '../../components/Section';
 import {Text} from '../../components/Text';
 import {defineMessages} from '../../lib/defineMessages';
-import {formatDay} from '../../lib/describe';
+import {formatDay, joinFacts} from '../../lib/describe';
 import {phaseLabel} from '../../lib/labels';
 import {colors, phaseColors} from '../../lib/theme';
 
@@ -36,6 +36,12 @@ const m = defineMessages({
     id: 'timeline.unknown',
     description: 'The stage is not one of the ten',
     defaultMessage: "The source's stage isn't one of these, so none is marked.",
+  },
+  outOfOrder: {
+    id: 'timeline.outOfOrder',
+    description: 'A later stage has an earlier date',
+    defaultMessage:
+      "The source's dates don't follow the usual order of stages.",
   },
   spent: {
     id: 'timeline.spent',
@@ -97,6 +103,10 @@ function Rail({
 export function StageTimeline({project}: {project: Project}): ReactNode {
   const intl = useIntl();
   const steps = timelineOf(project);
+  const starts = project.milestones.filter(({text}) => text === null);
+  const outOfOrder = starts.some(
+    ({date}, index) => date < (starts[index - 1]?.date ?? ''),
+  );
   const months = monthsInStage(project);
   const spent = months
     ? intl.formatMessage(m.spent, {
@@ -139,7 +149,7 @@ export function StageTimeline({project}: {project: Project}): ReactNode {
                 </View>
                 {step.milestones.map(({text, date}) => (
                   <Text key={text} variant="quiet">
-                    {`${formatDay(intl, date)} ${text ?? ''}`.trim()}
+                    {joinFacts(text, formatDay(intl, date))}
                   </Text>
                 ))}
                 {current && spent && (
@@ -152,6 +162,9 @@ export function StageTimeline({project}: {project: Project}): ReactNode {
           );
         })}
       </View>
+      {outOfOrder && (
+        <Text variant="quiet">{intl.formatMessage(m.outOfOrder)}</Text>
+      )}
     </Section>
   );
 }

@@ -5,6 +5,7 @@ import type {Project} from '../../../domain/project';
 import {toPyeong} from '../../../domain/units';
 import {Section} from '../../components/Section';
 import {defineMessages} from '../../lib/defineMessages';
+import {describeAddress} from '../../lib/describe';
 import {districtLabel, typeLabel} from '../../lib/labels';
 import {Fact, facts} from './Fact';
 
@@ -73,7 +74,7 @@ export function ZoneFacts({project}: {project: Project}): ReactNode {
         label={facts.district}
         value={districtLabel(intl, project.district)}
       />
-      <Fact label={facts.address} value={project.address} />
+      <Fact label={facts.address} value={describeAddress(project)} />
     </Section>
   );
 }

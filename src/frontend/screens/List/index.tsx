@@ -57,8 +57,10 @@ function Results() {
             matches={matches}
             style={styles.count}
           />
-          <SortButton sort={sort} />
-          <FilterButton criteria={filter} />
+          <View style={styles.buttons}>
+            <SortButton sort={sort} />
+            <FilterButton criteria={filter} />
+          </View>
         </View>
       </View>
       {empty ? (
@@ -101,5 +103,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: 6,
   },
-  count: {flexGrow: 1, flexBasis: 70, paddingLeft: 4},
+  count: {flexGrow: 1, flexBasis: 96, paddingLeft: 4},
+  buttons: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 6,
+  },
 });
