@@ -16,13 +16,24 @@ const m = defineMessages({
   },
 });
 
-type Props = {label: string; text: string; onChange: (text: string) => void};
+type Props = {
+  label: string;
+  text: string;
+  onChange: (text: string) => void;
+  /** Each new value takes the focus. */
+  focusRequest?: object;
+};
 
 /**
  * Uncontrolled, because writing text back into the field breaks a Hangul
  * syllable being composed. The owner can only empty it.
  */
-export function SearchField({label, text, onChange}: Props): ReactNode {
+export function SearchField({
+  label,
+  text,
+  onChange,
+  focusRequest,
+}: Props): ReactNode {
   const intl = useIntl();
   const input = useRef<TextInput>(null);
   const [firstText] = useState(text);
@@ -34,6 +45,10 @@ export function SearchField({label, text, onChange}: Props): ReactNode {
       input.current?.clear();
     }
   }, [text]);
+
+  useEffect(() => {
+    if (focusRequest) input.current?.focus();
+  }, [focusRequest]);
 
   return (
     <View style={styles.field}>

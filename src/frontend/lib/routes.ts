@@ -3,7 +3,8 @@ import type {NavigatorScreenParams} from '@react-navigation/native';
 export type TabRoutes = {
   /** A new `reveal` object makes the map go to that project. */
   Map: {reveal: {projectId: string}} | undefined;
-  List: undefined;
+  /** A new `search` object puts the cursor in the search field. */
+  List: {search: object} | undefined;
   Favourites: undefined;
   Settings: undefined;
 };

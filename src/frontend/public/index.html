@@ -25,6 +25,20 @@
       }
     </style>
     <script src="/config.js"></script>
+    <script>
+      // Moving focus makes a browser scroll even clipped boxes, which shifts a sheet.
+      addEventListener(
+        'scroll',
+        ({target}) => {
+          if (
+            target instanceof Element &&
+            getComputedStyle(target).overflowY === 'hidden'
+          )
+            target.scrollTop = 0;
+        },
+        true,
+      );
+    </script>
   </head>
   <body>
     <div id="root"></div>

@@ -1,3 +1,4 @@
+import {type RouteProp, useRoute} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
@@ -16,6 +17,7 @@ import {useFilter} from '../../hooks/useFilter';
 import {useLocation} from '../../hooks/useLocation';
 import {useResultNotes} from '../../hooks/useResultNotes';
 import {defineMessages} from '../../lib/defineMessages';
+import type {TabRoutes} from '../../lib/routes';
 import {colors} from '../../lib/theme';
 import {ProjectList} from './ProjectList';
 import {SortButton} from './SortButton';
@@ -31,6 +33,7 @@ const m = defineMessages({
 function Results() {
   const intl = useIntl();
   const store = useServices().filter;
+  const {params} = useRoute<RouteProp<TabRoutes, 'List'>>();
   const filter = useFilter();
   const catalogue = useCatalogue();
   const query = useProjectQuery();
@@ -47,6 +50,7 @@ function Results() {
         <SearchField
           label={intl.formatMessage(m.search)}
           text={filter.query}
+          focusRequest={params?.search}
           onChange={text => store.change({query: text})}
         />
         <DatasetChips active={filter.datasets} />

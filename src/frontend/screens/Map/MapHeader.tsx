@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
@@ -8,16 +9,22 @@ import type {Catalogue} from '../../../domain/query/catalogue';
 import {ActiveFilters} from '../../components/ActiveFilters';
 import {DatasetChips} from '../../components/DatasetChips';
 import {FilterButton} from '../../components/Filter/FilterButton';
+import {IconButton} from '../../components/IconButton';
 import {Notice} from '../../components/Notice';
 import {ResultCount} from '../../components/ResultCount';
 import {useServices} from '../../contexts/ServicesContext';
 import {useResultNotes} from '../../hooks/useResultNotes';
 import {defineMessages} from '../../lib/defineMessages';
 import type {Base} from '../../lib/map/types';
-import {colors, floating} from '../../lib/theme';
+import {colors, floating, TOUCH} from '../../lib/theme';
 import type {MapNote} from './useParcels';
 
 const m = defineMessages({
+  search: {
+    id: 'map.search',
+    description: "Goes to the list's search field",
+    defaultMessage: 'Search',
+  },
   needsToken: {
     id: 'map.satelliteNeedsToken',
     description: 'Satellite was chosen in a browser build with no token',
@@ -48,6 +55,7 @@ export function MapHeader({
   onHeight,
 }: Props): ReactNode {
   const intl = useIntl();
+  const navigation = useNavigation();
   const {config, settings} = useServices();
   const satellite = useStore(
     settings.state,
@@ -75,6 +83,15 @@ export function MapHeader({
       }>
       <DatasetChips active={criteria.datasets} overMap />
       <View style={styles.line}>
+        <IconButton
+          variant="floating"
+          icon="magnify"
+          label={intl.formatMessage(m.search)}
+          onPress={() =>
+            navigation.navigate('Tabs', {screen: 'List', params: {search: {}}})
+          }
+          style={styles.search}
+        />
         <FilterButton criteria={criteria} overMap />
         <ResultCount
           catalogue={catalogue}
@@ -101,15 +118,21 @@ const styles = StyleSheet.create({
   },
   line: {
     paddingHorizontal: 16,
+    paddingVertical: 2,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: 8,
     pointerEvents: 'box-none',
   },
+  search: {width: TOUCH, height: TOUCH},
   count: {
     flexShrink: 1,
+    flexDirection: 'column',
+    flexWrap: 'nowrap',
+    alignItems: 'flex-start',
     paddingHorizontal: 10,
-    paddingVertical: 4,
+    paddingVertical: 2,
     borderRadius: 8,
     backgroundColor: colors.white,
     ...floating,
