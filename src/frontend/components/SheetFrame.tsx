@@ -3,13 +3,11 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import {type ReactNode, useEffect} from 'react';
-import {useIntl} from 'react-intl';
 import {Keyboard, Modal, StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {ReduceMotion, useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {common} from '../lib/commonMessages';
 import {colors} from '../lib/theme';
 
 export type SheetFrameProps = {
@@ -24,15 +22,20 @@ export type SheetFrameProps = {
 const TALL = ['100%'];
 const QUICK = {duration: 220};
 
+/** By default, screen readers meet a sheet as one slider with an English label. */
+const SILENT = {
+  accessible: false,
+  accessibilityRole: 'none',
+  accessibilityLabel: null,
+  accessibilityHint: null,
+} as const;
+
 /** What every sheet passes to the library, the map's card included. */
 export const SHEET_PROPS = {
   // Under Reduce Motion the library can leave a sheet shut.
   overrideReduceMotion: ReduceMotion.Never,
   animationConfigs: QUICK,
-  // Its default makes the whole sheet one slider for screen readers.
-  accessible: false,
-  accessibilityRole: 'none',
-  accessibilityLabel: null,
+  ...SILENT,
 } as const;
 
 function Backdrop(props: BottomSheetBackdropProps) {
@@ -42,8 +45,7 @@ function Backdrop(props: BottomSheetBackdropProps) {
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={0.4}
-      accessibilityLabel={useIntl().formatMessage(common.close)}
-      accessibilityHint=""
+      {...SILENT}
     />
   );
 }
