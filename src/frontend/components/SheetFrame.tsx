@@ -2,7 +2,8 @@ import BottomSheet, {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import {type ReactNode, useEffect} from 'react';
+import {NavigationContext} from '@react-navigation/native';
+import {type ReactNode, use, useEffect} from 'react';
 import {Keyboard, Modal, StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {ReduceMotion, useReducedMotion} from 'react-native-reanimated';
@@ -63,6 +64,13 @@ export function SheetFrame({
   const {top} = useSafeAreaInsets();
   const still = useReducedMotion();
   useEffect(() => Keyboard.dismiss(), []);
+
+  // A tapped alert can lead away from the screen that the sheet belongs to.
+  const navigation = use(NavigationContext);
+  useEffect(
+    () => navigation?.addListener('blur', () => onClose?.()),
+    [navigation, onClose],
+  );
 
   return (
     <Modal
