@@ -12,13 +12,12 @@ export type Level = {
   fontPoints: number;
 };
 
-/** The last two are nine tiles in ten, and their larger text is sharp at 2x. */
+/** A zoom 19 would be three tiles in four, for the numbers of a few tiny lots. */
 export const LEVELS: Level[] = [
   {zoom: 15, density: 3, linePoints: 0.5, fontPoints: 10},
   {zoom: 16, density: 3, linePoints: 0.67, fontPoints: 10},
   {zoom: 17, density: 3, linePoints: 0.85, fontPoints: 11},
-  {zoom: 18, density: 2, linePoints: 1, fontPoints: 12},
-  {zoom: 19, density: 2, linePoints: 1.1, fontPoints: 13},
+  {zoom: 18, density: 3, linePoints: 1, fontPoints: 11},
 ];
 
 export const MIN_ZOOM = LEVELS[0]!.zoom;

@@ -149,13 +149,13 @@ it('writes a lot number only from the zoom at which it fits', async () => {
     );
     if (data.some(value => value > 0)) written.push(zoom);
   }
-  expect(written).toEqual([17, 18, 19]);
+  expect(written).toEqual([17, 18]);
 });
 
 it('skips unchanged parcels, redraws changed ones and survives bad ones', async () => {
   const ring = squareAround(27_940.3, 12_690.3, 0.02);
   const {options, cadastre, root} = await draw('a.geojson', geoJsonOf(ring));
-  expect(readdirSync(root)).toEqual(['15', '16', '17', '18', '19']);
+  expect(readdirSync(root)).toEqual(['15', '16', '17', '18']);
   expect(cadastre).toMatchObject({
     coverageZoom: 17,
     coverage: [[111_761, 50_761]],

@@ -5,7 +5,8 @@ export const SEOUL_CENTER: Point = {lat: 37.553, lng: 126.988};
 export const SEOUL_BOUNDS: Bounds = [126.8, 37.44, 127.18, 37.69];
 
 export const MIN_ZOOM = 6;
-export const MAX_ZOOM = 19;
+/** Any closer, and the last parcel tiles would be stretched until they blur. */
+export const MAX_ZOOM = 18.5;
 export const NEIGHBOURHOOD_ZOOM = 14;
 
 /** From here on nothing is clustered, and names show. */
