@@ -15,6 +15,11 @@ type Forms = {
   search: (address: string, appId: string) => Link;
 };
 
+/** A server that decodes a path first takes commas and slashes as separators. */
+function inPath(encoded: string): string {
+  return encoded.replace(/%2[CF]/g, '%20');
+}
+
 const FORMS: Record<Provider, Forms> = {
   kakao: {
     position: ({lat, lng}) => ({
@@ -23,7 +28,7 @@ const FORMS: Record<Provider, Forms> = {
     }),
     search: address => ({
       app: `kakaomap://search?q=${address}`,
-      web: `https://map.kakao.com/link/search/${address}`,
+      web: `https://map.kakao.com/link/search/${inPath(address)}`,
     }),
   },
   naver: {
@@ -33,7 +38,7 @@ const FORMS: Record<Provider, Forms> = {
     }),
     search: (address, appId) => ({
       app: `nmap://search?query=${address}&appname=${appId}`,
-      web: `https://map.naver.com/p/search/${address}`,
+      web: `https://map.naver.com/p/search/${inPath(address)}`,
     }),
   },
   google: {
@@ -64,6 +69,11 @@ function encode(text: string): string {
   return encodeURIComponent(whole.join(''));
 }
 
+/** Blanks and separators find nothing, and `..` in a path leads elsewhere. */
+function isSearchable(address: string | null): address is string {
+  return address !== null && /[^\s.,/]/.test(address);
+}
+
 export type SiteLinks = {
   /** The site itself. Null unless the position is a lot or next to one. */
   position: Link | null;
@@ -88,7 +98,7 @@ export function siteLinks(
         )
       : null;
   const search =
-    searchAddress !== null && (position === null || precision !== 'exact')
+    isSearchable(searchAddress) && (position === null || precision !== 'exact')
       ? forms.search(encode(searchAddress), encode(appId))
       : null;
   return {position, search};

@@ -1,4 +1,4 @@
-import {GYEONGGI} from './districts';
+import {findDistrict, GYEONGGI} from './districts';
 import type {Project} from './project';
 
 const GU = /^[가-힣]{2,3}구$/;
@@ -28,4 +28,12 @@ export function localitiesIn(address: string, sido: string): string[] {
 export function localityOf(project: Project): string {
   const address = project.searchAddress ?? project.address;
   return localitiesIn(address, project.sido).join(' ');
+}
+
+/** A typed address without its province, road or lot: `마포구 공덕동`. */
+export function placeIn(typed: string): string {
+  const address = typed.normalize('NFC');
+  const district = address.split(/[\s(),]+/).find(findDistrict) ?? '';
+  const sido = findDistrict(district)?.sido ?? GYEONGGI;
+  return [district, ...localitiesIn(address, sido)].join(' ').trim();
 }

@@ -76,7 +76,12 @@ export const ProjectSchema = v.object({
   photoUrls: v.array(webUrl),
   sourceUrl: v.nullable(webUrl),
   /** The dataset's date, as Korean midnight: `2026-03-31T00:00:00+09:00`. */
-  updatedAt: v.pipe(v.string(), v.isoTimestamp()),
+  updatedAt: v.pipe(
+    v.string(),
+    v.isoTimestamp(),
+    // ISO allows spellings that `Date` can't read, such as a zone of `+09`.
+    v.check(moment => !Number.isNaN(Date.parse(moment))),
+  ),
 });
 
 export type Milestone = v.InferOutput<typeof MilestoneSchema>;

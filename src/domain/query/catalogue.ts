@@ -1,8 +1,8 @@
-import {compareNames} from '../compareNames';
 import {memoizeLast} from '../memoizeLast';
 import type {Project} from '../project';
 import {indexProjects, type ProjectIndex} from '../search/projectIndex';
 import {type Phase, phaseOf} from '../stage';
+import {mergeByName} from './mergeByName';
 
 /** Every loaded project. A project's position is its rank by name. */
 export type Catalogue = {
@@ -12,11 +12,12 @@ export type Catalogue = {
   /** Built on first use, which keeps it off the way to the first screen. */
   searchIndex: () => ProjectIndex;
   byId: () => Map<string, Project>;
+  /** The cities in the province's own data. Seoul has works in some others. */
+  gyeonggiDistricts: () => Set<string>;
 };
 
 export function createCatalogue(...datasets: Project[][]): Catalogue {
-  // Datasets arrive in name order, so this sort only merges them.
-  const projects = datasets.flat().sort((a, b) => compareNames(a.name, b.name));
+  const projects = mergeByName(datasets);
   return {
     projects,
     phases: projects.map(phaseOf),
@@ -24,6 +25,14 @@ export function createCatalogue(...datasets: Project[][]): Catalogue {
     searchIndex: memoizeLast(() => indexProjects(projects)),
     byId: memoizeLast(
       () => new Map(projects.map(project => [project.id, project])),
+    ),
+    gyeonggiDistricts: memoizeLast(
+      () =>
+        new Set(
+          projects
+            .filter(({dataset}) => dataset === 'gyeonggi_renewal')
+            .map(({district}) => district),
+        ),
     ),
   };
 }

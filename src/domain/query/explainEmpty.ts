@@ -1,9 +1,10 @@
 import {type Dataset, DATASETS} from '../dataset';
 import {type District, GYEONGGI_DISTRICTS} from '../districts';
 import {type Criteria, NO_FACETS} from '../filter';
+import {placeIn} from '../locality';
 import {activeFacets} from './activeFacets';
 import type {Catalogue} from './catalogue';
-import {select} from './select';
+import {filterPositions, searchPositions, select} from './select';
 
 export type EmptyCause = {
   cause:
@@ -11,6 +12,7 @@ export type EmptyCause = {
     | 'finished'
     | 'filters'
     | 'other_datasets'
+    | 'address'
     | 'search'
     | 'no_data';
   /** The change that brings results back, and how many it brings. */
@@ -23,29 +25,38 @@ export function explainEmpty(
   catalogue: Catalogue,
   criteria: Criteria,
 ): EmptyCause {
-  const everything: Dataset[] = [...DATASETS];
+  const datasets: Dataset[] = [...DATASETS];
   const active = activeFacets(criteria);
-  const attempt = (cause: EmptyCause['cause'], remedy: Partial<Criteria>) => ({
-    cause,
-    remedy,
-    count: select(catalogue, {...criteria, ...remedy}).length,
-  });
+  const found = searchPositions(catalogue, catalogue.positions, criteria.query);
 
-  if (criteria.datasets.length === 0)
-    return attempt('no_datasets', {datasets: everything});
+  function attempt(cause: EmptyCause['cause'], remedy: Partial<Criteria>) {
+    const changed = {...criteria, ...remedy};
+    const shown =
+      changed.query === criteria.query
+        ? filterPositions(catalogue, found, changed)
+        : select(catalogue, changed);
+    return {cause, remedy, count: shown.length};
+  }
 
-  const found = [
-    ...(active.stages.length === 0
-      ? [attempt('finished', {stages: ['completed']})]
-      : []),
-    attempt('filters', NO_FACETS),
-    attempt('other_datasets', {...active, datasets: everything}),
-    attempt('other_datasets', {...NO_FACETS, datasets: everything}),
-  ].find(({count}) => count > 0);
-  if (found) return found;
+  if (criteria.datasets.length === 0) return attempt('no_datasets', {datasets});
+
+  const place = placeIn(criteria.query);
+  const remedies: [EmptyCause['cause'], Partial<Criteria> | false][] = [
+    ['finished', active.stages.length === 0 && {stages: ['completed']}],
+    ['filters', NO_FACETS],
+    ['other_datasets', {...active, datasets}],
+    ['other_datasets', {...NO_FACETS, datasets}],
+    ['finished', {...NO_FACETS, stages: ['completed'], datasets}],
+    // Lots and roads aren't searched, but the dong that they lie in is.
+    ['address', place !== '' && {query: place}],
+  ];
+  for (const [cause, remedy] of remedies) {
+    const result = remedy && attempt(cause, remedy);
+    if (result && result.count > 0) return result;
+  }
 
   return criteria.query.trim() === ''
-    ? attempt('no_data', {...NO_FACETS, datasets: everything})
+    ? attempt('no_data', {...NO_FACETS, datasets})
     : attempt('search', {query: ''});
 }
 
@@ -67,14 +78,8 @@ export function uncoveredDistricts(
         words.includes(form),
       ),
   );
+  if (asked.length === 0) return [];
   // With the province not loaded, nothing is known about its rows.
-  if (
-    asked.length === 0 ||
-    !catalogue.projects.some(({dataset}) => dataset === 'gyeonggi_renewal')
-  ) {
-    return [];
-  }
-  return asked.filter(
-    ({name}) => !catalogue.projects.some(({district}) => district === name),
-  );
+  const covered = catalogue.gyeonggiDistricts();
+  return covered.size === 0 ? [] : asked.filter(({name}) => !covered.has(name));
 }

@@ -56,9 +56,11 @@ export function facetOptions(
     authorities: [],
   }[facet];
   const chosen: string[] = criteria[facet];
-  const rest = [...present.keys(), ...chosen].sort(compareNames);
+  const rest = [...new Set([...present.keys(), ...chosen])]
+    .filter(value => !fixed.includes(value))
+    .sort(compareNames);
 
-  return [...new Set([...fixed, ...rest])]
+  return [...fixed, ...rest]
     .filter(value => appliesTo(datasets, facet, value))
     .filter(
       value =>

@@ -8,7 +8,7 @@ import {arrange, rank} from './ranking';
 import {filterPositions, searchPositions} from './select';
 
 export type Query = {
-  /** What Map and List both show. The same array while it would be equal. */
+  /** What Map and List both show. The same array until the criteria change. */
   matches: (criteria: Criteria) => number[];
   sorted: (matches: number[], sort: Sort, origin: Point | null) => Project[];
 };
@@ -23,7 +23,7 @@ export function createQuery(catalogue: Catalogue): Query {
       districts: string[],
       authorities: string[],
     ) =>
-      filterPositions(catalogue, {
+      filterPositions(catalogue, catalogue.positions, {
         datasets,
         types,
         stages,

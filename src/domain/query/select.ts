@@ -6,9 +6,10 @@ import {parseTerms} from '../search/terms';
 import {activeFacets} from './activeFacets';
 import type {Catalogue} from './catalogue';
 
-/** The positions in the catalogue that the datasets and facets let through. */
+/** The positions that the datasets and facets let through. */
 export function filterPositions(
-  {projects, phases, positions}: Catalogue,
+  {projects, phases}: Catalogue,
+  positions: number[],
   criteria: Omit<Criteria, 'query'>,
 ): number[] {
   const {types, stages, districts, authorities} = activeFacets(criteria);
@@ -26,7 +27,7 @@ export function filterPositions(
   if (authorities.length > 0) narrow('orderingAuthority', authorities);
   if (districts.length > 0) narrow('district', districts);
   if (types.length > 0) narrow('type', types);
-  if (criteria.datasets.length < DATASETS.length) {
+  if (DATASETS.some(dataset => !criteria.datasets.includes(dataset))) {
     narrow('dataset', criteria.datasets);
   }
 
@@ -52,7 +53,7 @@ export function searchPositions(
 export function select(catalogue: Catalogue, criteria: Criteria): number[] {
   return searchPositions(
     catalogue,
-    filterPositions(catalogue, criteria),
+    filterPositions(catalogue, catalogue.positions, criteria),
     criteria.query,
   );
 }

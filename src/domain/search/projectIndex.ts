@@ -1,56 +1,75 @@
 import {findDistrict} from '../districts';
 import {localitiesIn, withoutLot} from '../locality';
 import type {Project} from '../project';
-import type {Term} from './terms';
+import {following, type Term} from './terms';
 import {findTerm, indexTexts, type TextIndex} from './textIndex';
 
 export type ProjectIndex = {
   names: TextIndex;
   /** Many projects share a place, so each place is indexed once. */
-  places: TextIndex;
   placeOf: Uint32Array;
+  /** A place's names, one by one. */
+  places: TextIndex;
+  /**
+   * The same run together, as in 마포구공덕동. Only a run's start counts, or 구미
+   * would find 강북구 미아동.
+   */
+  runs: TextIndex;
 };
 
 /** No key types it, so no word matches across two place names. */
 const BETWEEN = '\u0001';
 
-function placeText({district, sido, address, searchAddress}: Project): string {
-  const english = findDistrict(district)?.english;
-  const suffix = {구: 'gu', 시: 'si', 군: 'gun'}[district.slice(-1)];
-  const localities = localitiesIn(searchAddress ?? '', sido);
-  return [
-    // Joined, so that 마포구공덕동 is found without its space.
-    district + localities.join(''),
-    english ? `${english}-${suffix}${BETWEEN}${english}${suffix}` : '',
-    ...(address === searchAddress ? [] : localitiesIn(address, sido)),
-  ].join(BETWEEN);
+const SUFFIXES: Record<string, string> = {구: 'gu', 시: 'si', 군: 'gun'};
+
+function englishNames(district: string): string[] {
+  const stem = findDistrict(district)?.english.split('-')[0];
+  const suffix = SUFFIXES[district.slice(-1)];
+  return stem ? [`${stem}-${suffix}`, stem + suffix] : [];
+}
+
+function placeTexts({district, sido, address, searchAddress}: Project) {
+  const localities = localitiesIn(searchAddress ?? address, sido);
+  const below = localities.join('');
+  return {
+    place: [
+      district,
+      ...englishNames(district),
+      ...new Set([...localities, ...localitiesIn(address, sido)]),
+    ].join(BETWEEN),
+    run: ['', district + below, district.slice(0, -1) + below, below].join(
+      BETWEEN,
+    ),
+  };
 }
 
 export function indexProjects(projects: Project[]): ProjectIndex {
   const lineOf = new Map<string, number>();
-  const places: string[] = [];
+  const lines: {place: string; run: string}[] = [];
   const placeOf = new Uint32Array(projects.length);
 
   projects.forEach((project, position) => {
-    const key = project.district + withoutLot(project.address);
+    const {district, address, searchAddress} = project;
+    const key = `${district}\n${withoutLot(address)}\n${searchAddress && withoutLot(searchAddress)}`;
     let line = lineOf.get(key);
     if (line === undefined) {
-      line = places.push(placeText(project)) - 1;
+      line = lines.push(placeTexts(project)) - 1;
       lineOf.set(key, line);
     }
     placeOf[position] = line;
   });
 
   return {
-    names: indexTexts(projects.map(project => project.name)),
-    places: indexTexts(places),
+    names: indexTexts(projects.map(({name}) => name)),
     placeOf,
+    places: indexTexts(lines.map(({place}) => place)),
+    runs: indexTexts(lines.map(({run}) => run)),
   };
 }
 
 /** Keeps the positions whose name or place matches each term. */
 export function searchProjects(
-  {names, places, placeOf}: ProjectIndex,
+  {names, placeOf, places, runs}: ProjectIndex,
   terms: Term[],
   positions: number[],
 ): number[] {
@@ -59,6 +78,7 @@ export function searchProjects(
     if (kept.length === 0) break;
     const inName = findTerm(names, term);
     const inPlace = findTerm(places, term);
+    findTerm(runs, following(BETWEEN, term), inPlace);
     kept = kept.filter(at => inName[at] === 1 || inPlace[placeOf[at]!] === 1);
   }
   return kept;

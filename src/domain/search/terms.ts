@@ -52,17 +52,21 @@ const NEXT_KEY = new Map<string, string[]>([
 const ORDINAL = fold('제');
 const ORDINAL_BEFORE_DIGIT = new RegExp(`${ORDINAL}(?=\\d)`, 'g');
 const ORDINAL_BEING_TYPED = new RegExp(`(${ORDINAL}|${fold('ㅈ')})$`);
+const PROVINCES = new Set(
+  ['서울', '서울시', '서울특별시', '경기', '경기도'].map(fold),
+);
 const BARE_INITIAL = /[\u1100-\u1112](?![\u1161-\u1175])/g;
 
 /** 한남3 and 한남제3 are the same zone, as are 행신II-1 and 행신2-1. */
-function numberings(word: string): string[] {
+function numberings(word: string, followsAWord: boolean): string[] {
   return [
     word,
     word.replace(ORDINAL_BEFORE_DIGIT, ''),
     word.replace(/([\u1161-\u11c2])(?=\d)/, `$1${ORDINAL}`),
     word.replace(
-      /([\u1161-\u11c2])(i{1,3})(?![a-z])/,
-      (_, before: string, ones: string) => before + ones.length,
+      /(^|[\u1161-\u11c2])(i{1,3})(?![a-z])/,
+      (all, before: string, ones: string) =>
+        before !== '' || followsAWord ? before + ones.length : all,
     ),
   ];
 }
@@ -71,6 +75,12 @@ function completions(word: string, followsAWord: boolean): string[] {
   const stem = word.slice(0, -1);
   const next = NEXT_KEY.get(word.slice(-1)) ?? [];
   const words = [word, ...next.map(ending => stem + ending)];
+  // I may be on its way to II or III.
+  if (/(^|[\u1161-\u11c2])ii?$/.test(word)) {
+    words.push(
+      ...['i', 'ii'].flatMap(more => numberings(word + more, followsAWord)),
+    );
+  }
   const numbered = words.flatMap(text => {
     const before = text.replace(ORDINAL_BEING_TYPED, '');
     if (before === text) return [];
@@ -93,6 +103,11 @@ function spell(text: string): Spelling {
   };
 }
 
+/** The same term, found only straight after `mark`. */
+export function following(mark: string, term: Term): Term {
+  return term.map(({text}) => spell(mark + text));
+}
+
 export function parseTerms(query: string): Term[] {
   const typed = query.normalize('NFC').slice(0, MAX_QUERY_LENGTH);
   const words = typed
@@ -104,11 +119,14 @@ export function parseTerms(query: string): Term[] {
     .filter(word => word !== '');
   const stillTyping = !/\s$/.test(typed);
 
-  return words.map((word, index) => {
-    const forms =
+  const terms = words.map((word, index) => {
+    const forms = numberings(word, index > 0);
+    const spellings =
       stillTyping && index === words.length - 1
-        ? numberings(word).flatMap(form => completions(form, index > 0))
-        : numberings(word);
-    return [...new Set(forms)].map(spell);
+        ? forms.flatMap(form => completions(form, index > 0))
+        : forms;
+    return [...new Set(spellings)].map(spell);
   });
+  // A pasted address opens with its province, which no project is indexed by.
+  return words.length > 1 && PROVINCES.has(words[0]!) ? terms.slice(1) : terms;
 }

@@ -27,9 +27,12 @@ export function indexTexts(texts: string[]): TextIndex {
 }
 
 /** One byte for each indexed text: 1 where it matches the term. */
-export function findTerm(index: TextIndex, term: Term): Uint8Array {
+export function findTerm(
+  index: TextIndex,
+  term: Term,
+  hits: Uint8Array = new Uint8Array(index.folded.starts.length),
+): Uint8Array {
   const {folded} = index;
-  const hits = new Uint8Array(folded.starts.length);
 
   for (const {text: spelling, initials, pattern} of term) {
     const {text, starts} = initials === null ? folded : index.initials;
