@@ -53,7 +53,9 @@ function table(entries: Entry[]): string[] {
 function unknownWords(entries: Entry[]): string[] {
   const counts = new Map<string, number>();
   for (const {stage, status, stageText} of entries.map(each => each.project)) {
-    if (stageText && (stage ?? status ?? 'unknown') === 'unknown') {
+    const unknown = (stage ?? status ?? 'unknown') === 'unknown';
+    // A suspended work has no status by design.
+    if (stageText && unknown && (stage !== null || stageText !== '중지')) {
       counts.set(stageText, (counts.get(stageText) ?? 0) + 1);
     }
   }

@@ -1,5 +1,6 @@
 import {join} from 'node:path';
 
+import {NO_DATA_DATE} from '../../domain/dataDate';
 import {OperatorError} from '../errors';
 import type {Feed} from '../feeds/feed';
 import {connect, type Env} from '../providers/connection';
@@ -27,9 +28,6 @@ export type FeedJob = {
   lastCount: number;
   notes: Notes;
 };
-
-/** Old enough for the app to say that the data's date can't be relied on. */
-const NO_DATE = '1970-01-01';
 
 async function openSource(feed: Feed, job: FeedJob): Promise<Source> {
   const connection = connect(feed.provider, job.env);
@@ -65,7 +63,7 @@ export async function syncFeed(
     openTables({source, last, next, acceptShrink, notes}),
   );
   const rows = correctAddresses(loaded.drafts, feed, aids.corrections, notes);
-  const date = loaded.date ?? (newestDate(rows) || NO_DATE);
+  const date = loaded.date ?? (newestDate(rows) || NO_DATA_DATE);
   const {geocoder} = aids;
   const {entries, remember} = assemble(feed, rows, {geocoder, registry, date});
   if (!acceptShrink) refuseShrink('The dataset', job.lastCount, entries.length);

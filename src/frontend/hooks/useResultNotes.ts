@@ -41,6 +41,11 @@ const titles = defineMessages<Cause>({
     description: 'Why there are no results',
     defaultMessage: 'Nothing found for “{query}”',
   },
+  address: {
+    id: 'empty.address',
+    description: 'Why there are no results',
+    defaultMessage: "Lots and road names aren't searched",
+  },
   no_data: {
     id: 'empty.no_data',
     description: 'Why there are no results',
@@ -63,6 +68,11 @@ const m = defineMessages({
     id: 'empty.clearFilters',
     description: 'Removes every filter',
     defaultMessage: 'Clear filters ({count, number})',
+  },
+  showPlace: {
+    id: 'empty.showPlace',
+    description: 'Searches for the place in a pasted address',
+    defaultMessage: 'Show projects in {place} ({count, number})',
   },
   clearSearch: {
     id: 'empty.clearSearch',
@@ -94,6 +104,7 @@ const REMEDIES = {
   filters: m.clearFilters,
   other_datasets: m.showAll,
   search: m.clearSearch,
+  address: m.showPlace,
   no_data: null,
 };
 
@@ -129,7 +140,7 @@ export function useResultNotes(
       .map(dataset =>
         intl.formatMessage(m.notLoaded, {dataset: datasetLabel(intl, dataset)}),
       ),
-    ...(query ? [intl.formatMessage(m.limits)] : []),
+    ...(query && cause !== 'address' ? [intl.formatMessage(m.limits)] : []),
   ];
   return {
     uncovered,
@@ -138,7 +149,7 @@ export function useResultNotes(
       text: notes.join('\n'),
       action: label
         ? {
-            label: intl.formatMessage(label, {count}),
+            label: intl.formatMessage(label, {count, place: remedy.query}),
             onPress: () => filter.change(remedy),
           }
         : undefined,

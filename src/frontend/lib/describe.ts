@@ -1,7 +1,7 @@
 import type {IntlShape} from 'react-intl';
 
 import korean from '../../../messages/ko.json';
-import {koreanDay} from '../../domain/dates';
+import {dataDayOf} from '../../domain/dataDate';
 import {localityOf} from '../../domain/locality';
 import {isWork, type Project} from '../../domain/project';
 import {scheduleOf} from '../../domain/schedule';
@@ -10,6 +10,11 @@ import {defineMessages} from './defineMessages';
 import {districtLabel, phaseLabel, typeLabel} from './labels';
 
 const m = defineMessages({
+  noDate: {
+    id: 'project.noDate',
+    description: "Stands in for the data's date when the feed has none",
+    defaultMessage: 'an unknown date',
+  },
   asOf: {
     id: 'project.asOf',
     description: 'After the period of a work whose planned end has passed',
@@ -45,14 +50,17 @@ export function formatDay(intl: IntlShape, moment: string | number): string {
   });
 }
 
-function dotted(day: string): string {
-  return day.replace(/-/g, '.');
+export function describeDataDate(intl: IntlShape, project: Project): string {
+  const day = dataDayOf(project);
+  return day === null ? intl.formatMessage(m.noDate) : formatDay(intl, day);
 }
 
 /** `2024.05.13 ~ 2025.06.30`, with `?` for a missing end. */
 export function describePeriod({startDate, endDate}: Project): string | null {
   if (startDate === null && endDate === null) return null;
-  return [startDate, endDate].map(day => (day ? dotted(day) : '?')).join(' ~ ');
+  return [startDate, endDate]
+    .map(day => day?.replace(/-/g, '.') ?? '?')
+    .join(' ~ ');
 }
 
 /** The stage or status, and the source's own word where that says more. */

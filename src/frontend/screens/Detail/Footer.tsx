@@ -6,7 +6,7 @@ import {isWork, type Project} from '../../../domain/project';
 import {Text} from '../../components/Text';
 import {common} from '../../lib/commonMessages';
 import {defineMessages} from '../../lib/defineMessages';
-import {formatDay} from '../../lib/describe';
+import {describeDataDate} from '../../lib/describe';
 import {colors, GUTTER} from '../../lib/theme';
 import {Fact} from './Fact';
 
@@ -74,7 +74,7 @@ export function Footer({project}: {project: Project}): ReactNode {
   const pinnedZone = !isWork(project) && project.precision !== null;
   return (
     <View style={styles.footer}>
-      <Fact label={m.date} value={formatDay(intl, project.updatedAt)} />
+      <Fact label={m.date} value={describeDataDate(intl, project)} />
       <Fact
         label={m.position}
         value={intl.formatMessage(accuracyOf(project))}

@@ -12,7 +12,7 @@ import {
 import {Section} from '../../components/Section';
 import {Text} from '../../components/Text';
 import {defineMessages} from '../../lib/defineMessages';
-import {formatDay, joinFacts} from '../../lib/describe';
+import {describeDataDate, formatDay, joinFacts} from '../../lib/describe';
 import {phaseLabel} from '../../lib/labels';
 import {colors, phaseColors} from '../../lib/theme';
 
@@ -112,7 +112,7 @@ export function StageTimeline({project}: {project: Project}): ReactNode {
     ? intl.formatMessage(m.spent, {
         years: Math.floor(months / 12),
         months: months % 12,
-        date: formatDay(intl, project.updatedAt),
+        date: describeDataDate(intl, project),
       })
     : null;
 

@@ -6,7 +6,7 @@ import type {Project} from '../../../domain/project';
 import {scheduleOf} from '../../../domain/schedule';
 import {Section} from '../../components/Section';
 import {defineMessages} from '../../lib/defineMessages';
-import {describePeriod, formatDay} from '../../lib/describe';
+import {describePeriod, describeDataDate} from '../../lib/describe';
 import {districtLabel} from '../../lib/labels';
 import {colors, phaseColors} from '../../lib/theme';
 import {Fact, facts} from './Fact';
@@ -88,7 +88,7 @@ export function WorkFacts({project}: {project: Project}): ReactNode {
           schedule &&
           intl.formatMessage(m[schedule.state], {
             ...schedule,
-            date: formatDay(intl, project.updatedAt),
+            date: describeDataDate(intl, project),
           })
         }
       />

@@ -8,7 +8,7 @@ import {Section} from '../../components/Section';
 import {useDatasets} from '../../hooks/useDatasets';
 import {useOpenSource} from '../../hooks/useOpenSource';
 import {defineMessages} from '../../lib/defineMessages';
-import {formatDay} from '../../lib/describe';
+import {describeDataDate} from '../../lib/describe';
 import {datasetLabel} from '../../lib/labels';
 import {colors} from '../../lib/theme';
 
@@ -60,9 +60,9 @@ export function Credits(): ReactNode {
   return (
     <Section flush title={intl.formatMessage(m.title)}>
       {DATASETS.map(dataset => {
-        const date = datasets[dataset].data?.projects[0]?.updatedAt;
-        const asOf = date
-          ? `\n${intl.formatMessage(m.asOf, {date: formatDay(intl, date)})}`
+        const first = datasets[dataset].data?.projects[0];
+        const asOf = first
+          ? `\n${intl.formatMessage(m.asOf, {date: describeDataDate(intl, first)})}`
           : '';
         return (
           <Row
