@@ -110,7 +110,7 @@ export function describeScale(intl: IntlShape, project: Project): string {
       describePeriod(project),
       stale &&
         intl.formatMessage(m.asOf, {
-          date: dotted(koreanDay(project.updatedAt)),
+          date: describeDataDate(intl, project),
         }),
     );
   }
