@@ -1,8 +1,10 @@
 import {findDistrict, GYEONGGI} from './districts';
 import type {Project} from './project';
 
-const GU = /^[가-힣]{2,3}구$/;
-const DONG = /^[가-힣][가-힣\d.·]*[동읍면리가](?![가-힣])/;
+// Each opens a word. A dong may have its lot attached, as in 문정동3.
+const DONG = /(?<![^\s(),])[가-힣][가-힣\d.·]*[동읍면리가](?![가-힣])/g;
+const GU = /(?<![^\s(),])[가-힣]{2,3}구(?![^\s(),])/;
+const GU_OR_DONG = new RegExp(`${GU.source}|${DONG.source}`, 'g');
 
 /** The part of an address that can name places: no lot, but any brackets. */
 export function withoutLot(address: string): string {
@@ -17,11 +19,7 @@ export function withoutLot(address: string): string {
  * Gyeonggi city's gu, then eup, myeon, dong or ri.
  */
 export function localitiesIn(address: string, sido: string): string[] {
-  return withoutLot(address)
-    .split(/[\s(),]+/)
-    .flatMap(word =>
-      sido === GYEONGGI && GU.test(word) ? word : (DONG.exec(word)?.[0] ?? []),
-    );
+  return withoutLot(address).match(sido === GYEONGGI ? GU_OR_DONG : DONG) ?? [];
 }
 
 /** `팔달구 고등동`, which tells one zone named `115-1` from another. */

@@ -59,9 +59,6 @@ export function arrange(
   {rankOf, ranked}: Ranking,
   positions: number[],
 ): Project[] {
-  const chosen = new Uint8Array(ranked.length);
-  for (let index = 0; index < positions.length; index++) {
-    chosen[rankOf[positions[index]!]!] = 1;
-  }
-  return ranked.filter((_, place) => chosen[place] === 1);
+  const places = new Uint32Array(positions.map(at => rankOf[at]!)).sort();
+  return positions.map((_, index) => ranked[places[index]!]!);
 }

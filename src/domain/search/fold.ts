@@ -7,19 +7,21 @@ function digitOrHyphen(sign: string): string {
 
 /**
  * The form in which text is compared: lower case, no spaces, Roman numerals as
- * digits, and Hangul taken apart. A typed ㄱ becomes the same letter that opens
- * 가, so a half-typed word is simply a prefix of the whole one.
+ * digits, and one Unicode form.
  */
 export function fold(text: string): string {
   return text
     .toLowerCase()
     .replace(/[\u2010-\u2015\u2170-\u217b\u2212]/g, digitOrHyphen)
-    .normalize('NFKD')
+    .normalize('NFKC')
     .split(' ')
     .join('');
 }
 
-/** Folded text without its vowels and final consonants: 은마 gives ㅇㅁ. */
-export function initialsOf(folded: string): string {
-  return folded.replace(/[\u1161-\u11c2]+/g, '');
+/**
+ * Folded text with its Hangul taken apart. A typed ㄱ becomes the same letter
+ * that opens 가, so a half-typed word is a prefix of the whole one.
+ */
+export function lettersOf(text: string): string {
+  return fold(text).normalize('NFD');
 }

@@ -9,7 +9,7 @@ export function highlight(text: string, terms: Term[]): Fragment[] {
 
   const whole = fold(text);
   const matches = terms.flatMap(term => {
-    for (const {pattern} of term) {
+    for (const pattern of term) {
       const match = pattern.exec(whole);
       if (match)
         return {start: match.index, end: match.index + match[0].length};

@@ -1,8 +1,8 @@
-import {findDistrict} from '../districts';
+import {DISTRICTS} from '../districts';
 import {localitiesIn, withoutLot} from '../locality';
 import type {Project} from '../project';
-import {following, type Term} from './terms';
-import {findTerm, indexTexts, type TextIndex} from './textIndex';
+import type {Term} from './terms';
+import {indexTexts, markLines, scannerOf, type TextIndex} from './textIndex';
 
 export type ProjectIndex = {
   names: TextIndex;
@@ -22,21 +22,25 @@ const BETWEEN = '\u0001';
 
 const SUFFIXES: Record<string, string> = {구: 'gu', 시: 'si', 군: 'gun'};
 
-function englishNames(district: string): string[] {
-  const stem = findDistrict(district)?.english.split('-')[0];
-  const suffix = SUFFIXES[district.slice(-1)];
-  return stem ? [`${stem}-${suffix}`, stem + suffix] : [];
-}
+const IN_ENGLISH = new Map(
+  DISTRICTS.map(({name, english}) => {
+    const stem = english.split('-')[0];
+    const suffix = SUFFIXES[name.slice(-1)];
+    return [name, `${stem}-${suffix}${BETWEEN}${stem}${suffix}`];
+  }),
+);
 
 function placeTexts({district, sido, address, searchAddress}: Project) {
   const localities = localitiesIn(searchAddress ?? address, sido);
   const below = localities.join('');
+  const others =
+    address === searchAddress
+      ? []
+      : localitiesIn(address, sido).filter(name => !localities.includes(name));
   return {
-    place: [
-      district,
-      ...englishNames(district),
-      ...new Set([...localities, ...localitiesIn(address, sido)]),
-    ].join(BETWEEN),
+    place: [district, IN_ENGLISH.get(district)]
+      .concat(localities, others)
+      .join(BETWEEN),
     run: ['', district + below, district.slice(0, -1) + below, below].join(
       BETWEEN,
     ),
@@ -67,19 +71,36 @@ export function indexProjects(projects: Project[]): ProjectIndex {
   };
 }
 
-/** Keeps the positions whose name or place matches each term. */
+function narrow(
+  {names: {text, starts}, placeOf, places, runs}: ProjectIndex,
+  term: Term,
+  positions: number[],
+): number[] {
+  const scanner = scannerOf(term);
+  const inPlace = markLines(places, scanner);
+  markLines(runs, scannerOf(term, BETWEEN), inPlace);
+
+  // Where the next match ends. One scan passes over every name before it.
+  let end = 0;
+  return positions.filter(at => {
+    if (inPlace[placeOf[at]!] === 1) return true;
+    if (end > starts[at + 1]!) return false;
+    if (end <= starts[at]!) {
+      scanner.lastIndex = starts[at]!;
+      end = scanner.test(text) ? scanner.lastIndex : text.length + 1;
+    }
+    return end < starts[at + 1]!;
+  });
+}
+
+/** Keeps the positions, which ascend, whose name or place matches each term. */
 export function searchProjects(
-  {names, placeOf, places, runs}: ProjectIndex,
+  index: ProjectIndex,
   terms: Term[],
   positions: number[],
 ): number[] {
-  let kept = positions;
-  for (const term of terms) {
-    if (kept.length === 0) break;
-    const inName = findTerm(names, term);
-    const inPlace = findTerm(places, term);
-    findTerm(runs, following(BETWEEN, term), inPlace);
-    kept = kept.filter(at => inName[at] === 1 || inPlace[placeOf[at]!] === 1);
-  }
-  return kept;
+  return terms.reduce(
+    (kept, term) => (kept.length > 0 ? narrow(index, term, kept) : kept),
+    positions,
+  );
 }

@@ -1,18 +1,11 @@
-import {fold, initialsOf} from './fold';
+import {lettersOf} from './fold';
+import {patternOf} from './pattern';
 
 /** Longer queries are cut here, and the search field takes no more. */
 export const MAX_QUERY_LENGTH = 60;
 
-/** One way to spell a typed word, folded. */
-export type Spelling = {
-  text: string;
-  /** Set when consonants stand for syllables: what to find among initials. */
-  initials: string | null;
-  pattern: RegExp;
-};
-
-/** A typed word. Text matches it by holding any one of its spellings. */
-export type Term = Spelling[];
+/** A typed word. Folded text matches it by holding any of its spellings. */
+export type Term = RegExp[];
 
 /** Keyboards join these when two consonants are typed in a row. */
 const PAIRS: Record<string, string> = {
@@ -38,24 +31,24 @@ function asFinal(letter: string): string {
 
 /** What a word's last letter can still turn into with the next key. */
 const NEXT_KEY = new Map<string, string[]>([
-  [fold('ㅗ'), [...fold('ㅘㅙㅚ')]],
-  [fold('ㅜ'), [...fold('ㅝㅞㅟ')]],
-  [fold('ㅡ'), [fold('ㅢ')]],
+  [lettersOf('ㅗ'), [...lettersOf('ㅘㅙㅚ')]],
+  [lettersOf('ㅜ'), [...lettersOf('ㅝㅞㅟ')]],
+  [lettersOf('ㅡ'), [lettersOf('ㅢ')]],
   ...FINALS.map((letter): [string, string[]] => {
     const [stays, moves] = PAIRS[letter] ?? '';
-    const moved = stays && moves ? asFinal(stays) + fold(moves) : fold(letter);
+    const moved =
+      stays && moves ? asFinal(stays) + lettersOf(moves) : lettersOf(letter);
     const grown = FINALS.filter(pair => PAIRS[pair]?.startsWith(letter));
     return [asFinal(letter), [moved, ...grown.map(asFinal)]];
   }),
 ]);
 
-const ORDINAL = fold('제');
+const ORDINAL = lettersOf('제');
 const ORDINAL_BEFORE_DIGIT = new RegExp(`${ORDINAL}(?=\\d)`, 'g');
-const ORDINAL_BEING_TYPED = new RegExp(`(${ORDINAL}|${fold('ㅈ')})$`);
+const ORDINAL_BEING_TYPED = new RegExp(`(${ORDINAL}|${lettersOf('ㅈ')})$`);
 const PROVINCES = new Set(
-  ['서울', '서울시', '서울특별시', '경기', '경기도'].map(fold),
+  ['서울', '서울시', '서울특별시', '경기', '경기도'].map(lettersOf),
 );
-const BARE_INITIAL = /[\u1100-\u1112](?![\u1161-\u1175])/g;
 
 /** 한남3 and 한남제3 are the same zone, as are 행신II-1 and 행신2-1. */
 function numberings(word: string, followsAWord: boolean): string[] {
@@ -90,24 +83,6 @@ function completions(word: string, followsAWord: boolean): string[] {
   return [...words, ...numbered];
 }
 
-function spell(text: string): Spelling {
-  const source = text
-    .replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')
-    .replace(BARE_INITIAL, '$&[\\u1161-\\u11c2]*');
-  const firstBare = text.search(BARE_INITIAL);
-  const abbreviated = firstBare >= 0 && firstBare < text.length - 1;
-  return {
-    text,
-    initials: abbreviated ? initialsOf(text) : null,
-    pattern: new RegExp(source),
-  };
-}
-
-/** The same term, found only straight after `mark`. */
-export function following(mark: string, term: Term): Term {
-  return term.map(({text}) => spell(mark + text));
-}
-
 export function parseTerms(query: string): Term[] {
   const typed = query.normalize('NFC').slice(0, MAX_QUERY_LENGTH);
   const words = typed
@@ -115,7 +90,7 @@ export function parseTerms(query: string): Term[] {
     // The dots of a half-typed vowel on the Cheonjiin keypad.
     .replace(/[\u318d\u119e\u11a2]+$/, '')
     .split(/\s+/)
-    .map(fold)
+    .map(lettersOf)
     .filter(word => word !== '');
   const stillTyping = !/\s$/.test(typed);
 
@@ -125,7 +100,7 @@ export function parseTerms(query: string): Term[] {
       stillTyping && index === words.length - 1
         ? forms.flatMap(form => completions(form, index > 0))
         : forms;
-    return [...new Set(spellings)].map(spell);
+    return [...new Set(spellings)].map(patternOf);
   });
   // A pasted address opens with its province, which no project is indexed by.
   return words.length > 1 && PROVINCES.has(words[0]!) ? terms.slice(1) : terms;

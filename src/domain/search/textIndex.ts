@@ -1,15 +1,14 @@
-import {fold, initialsOf} from './fold';
+import {fold} from './fold';
 import type {Term} from './terms';
 
 /**
- * Many texts as the lines of one string. The engine scans that natively, which
- * in an interpreter is far quicker than a test for each text.
+ * Many texts, folded, as the lines of one string. The engine scans that
+ * natively, which in an interpreter is far quicker than a test for each text.
  */
-type Lines = {text: string; starts: number[]};
+export type TextIndex = {text: string; starts: number[]};
 
-export type TextIndex = {folded: Lines; initials: Lines};
-
-function toLines(text: string): Lines {
+function toLines(texts: string[]): TextIndex {
+  const text = fold(texts.join('\n') + '\n');
   const starts = [0];
   for (let at = text.indexOf('\n'); at >= 0; at = text.indexOf('\n', at + 1)) {
     starts.push(at + 1);
@@ -18,48 +17,38 @@ function toLines(text: string): Lines {
 }
 
 export function indexTexts(texts: string[]): TextIndex {
-  let folded = toLines(fold(texts.join('\n') + '\n'));
-  if (folded.starts.length > texts.length + 1) {
-    const oneLineEach = texts.map(text => text.replace(/\n/g, ''));
-    folded = toLines(fold(oneLineEach.join('\n') + '\n'));
-  }
-  return {folded, initials: toLines(initialsOf(folded.text))};
+  const index = toLines(texts);
+  return index.starts.length > texts.length + 1
+    ? toLines(texts.map(text => text.replace(/\n/g, '')))
+    : index;
 }
 
-/** One byte for each indexed text: 1 where it matches the term. */
-export function findTerm(
-  index: TextIndex,
-  term: Term,
-  hits: Uint8Array = new Uint8Array(index.folded.starts.length),
-): Uint8Array {
-  const {folded} = index;
+/** One pattern for all of a term's spellings, each straight after `mark`. */
+export function scannerOf(term: Term, mark = ''): RegExp {
+  const spellings = term.map(({source}) => source).join('|');
+  return new RegExp(`${mark}(?:${spellings})`, 'g');
+}
 
-  for (const {text: spelling, initials, pattern} of term) {
-    const {text, starts} = initials === null ? folded : index.initials;
-    const needle = initials ?? spelling;
-    // Initials alone can't confirm a mix such as 은ㅁㅇ.
-    const confirmed = needle === spelling;
-    let next = 1;
-    let at = text.indexOf(needle);
-    while (at >= 0) {
-      while (starts[next]! <= at) next++;
-      if (
-        confirmed ||
-        pattern.test(
-          folded.text.slice(folded.starts[next - 1], folded.starts[next]),
-        )
-      ) {
-        hits[next - 1] = 1;
-      }
-      at = text.indexOf(needle, starts[next]);
-    }
+/** Sets the byte of each line in which the scanner finds something. */
+export function markLines(
+  {text, starts}: TextIndex,
+  scanner: RegExp,
+  marks: Uint8Array = new Uint8Array(starts.length),
+): Uint8Array {
+  let next = 1;
+  scanner.lastIndex = 0;
+  while (scanner.test(text)) {
+    const end = scanner.lastIndex;
+    while (starts[next]! < end) next++;
+    marks[next - 1] = 1;
+    scanner.lastIndex = starts[next]!;
   }
-  return hits;
+  return marks;
 }
 
 /** The texts that match every term. For short lists, searched once. */
 export function filterTexts(texts: string[], terms: Term[]): string[] {
   const index = indexTexts(texts);
-  const hits = terms.map(term => findTerm(index, term));
-  return texts.filter((_, line) => hits.every(found => found[line] === 1));
+  const marks = terms.map(term => markLines(index, scannerOf(term)));
+  return texts.filter((_, line) => marks.every(found => found[line] === 1));
 }
