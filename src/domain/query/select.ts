@@ -1,10 +1,14 @@
 import {DATASETS} from '../dataset';
 import type {Criteria} from '../filter';
-import type {Project} from '../project';
 import {searchProjects} from '../search/projectIndex';
 import {parseTerms} from '../search/terms';
 import {activeFacets} from './activeFacets';
 import type {Catalogue} from './catalogue';
+
+/** Null allows anything. */
+function allowing(values: string[]): Set<string | null> | null {
+  return values.length > 0 ? new Set(values) : null;
+}
 
 /** The positions that the datasets and facets let through. */
 export function filterPositions(
@@ -12,30 +16,26 @@ export function filterPositions(
   positions: number[],
   criteria: Omit<Criteria, 'query'>,
 ): number[] {
-  const {types, stages, districts, authorities} = activeFacets(criteria);
-  let kept = positions;
+  const active = activeFacets(criteria);
+  const types = allowing(active.types);
+  const districts = allowing(active.districts);
+  const authorities = allowing(active.authorities);
+  const stages = allowing(active.stages);
+  const datasets = DATASETS.every(one => criteria.datasets.includes(one))
+    ? null
+    : new Set(criteria.datasets);
 
-  function narrow<Field extends keyof Project>(
-    field: Field,
-    values: Project[Field][],
-  ) {
-    const allowed = new Set(values);
-    kept = kept.filter(at => allowed.has(projects[at]![field]));
-  }
-
-  // The narrowest facets go first, and leave less for the others.
-  if (authorities.length > 0) narrow('orderingAuthority', authorities);
-  if (districts.length > 0) narrow('district', districts);
-  if (types.length > 0) narrow('type', types);
-  if (DATASETS.some(dataset => !criteria.datasets.includes(dataset))) {
-    narrow('dataset', criteria.datasets);
-  }
-
-  // Finished works show only when their status is picked.
-  const picked = new Set(stages);
-  return picked.size > 0
-    ? kept.filter(at => picked.has(phases[at]!))
-    : kept.filter(at => phases[at] !== 'completed');
+  return positions.filter(at => {
+    const project = projects[at]!;
+    return (
+      (authorities === null || authorities.has(project.orderingAuthority)) &&
+      (districts === null || districts.has(project.district)) &&
+      (types === null || types.has(project.type)) &&
+      (datasets === null || datasets.has(project.dataset)) &&
+      // Finished works show only when their status is picked.
+      (stages === null ? phases[at] !== 'completed' : stages.has(phases[at]!))
+    );
+  });
 }
 
 export function searchPositions(

@@ -82,15 +82,20 @@ function narrow(
 
   // Where the next match ends. One scan passes over every name before it.
   let end = 0;
-  return positions.filter(at => {
-    if (inPlace[placeOf[at]!] === 1) return true;
-    if (end > starts[at + 1]!) return false;
-    if (end <= starts[at]!) {
-      scanner.lastIndex = starts[at]!;
-      end = scanner.test(text) ? scanner.lastIndex : text.length + 1;
+  const kept: number[] = [];
+  // An interpreter runs a plain loop quicker than `filter` with a closure.
+  for (let index = 0, count = positions.length; index < count; index++) {
+    const at = positions[index]!;
+    if (inPlace[placeOf[at]!] === 0) {
+      if (end <= starts[at]!) {
+        scanner.lastIndex = starts[at]!;
+        end = scanner.test(text) ? scanner.lastIndex : text.length;
+      }
+      if (end >= starts[at + 1]!) continue;
     }
-    return end < starts[at + 1]!;
-  });
+    kept[kept.length] = at;
+  }
+  return kept;
 }
 
 /** Keeps the positions, which ascend, whose name or place matches each term. */

@@ -1,5 +1,5 @@
 import {lettersOf} from './fold';
-import {patternOf} from './pattern';
+import {ANY_DIGIT, patternOf} from './pattern';
 
 /** Longer queries are cut here, and the search field takes no more. */
 export const MAX_QUERY_LENGTH = 60;
@@ -29,19 +29,16 @@ function asFinal(letter: string): string {
   return String.fromCharCode(0x11a8 + FINALS.indexOf(letter));
 }
 
-/** What a word's last letter can still turn into with the next key. */
-const NEXT_KEY = new Map<string, string[]>([
-  [lettersOf('ㅗ'), [...lettersOf('ㅘㅙㅚ')]],
-  [lettersOf('ㅜ'), [...lettersOf('ㅝㅞㅟ')]],
-  [lettersOf('ㅡ'), [lettersOf('ㅢ')]],
-  ...FINALS.map((letter): [string, string[]] => {
+/** What a word's last consonant can still turn into with the next key. */
+const NEXT_KEY = new Map(
+  FINALS.map((letter): [string, string[]] => {
     const [stays, moves] = PAIRS[letter] ?? '';
     const moved =
       stays && moves ? asFinal(stays) + lettersOf(moves) : lettersOf(letter);
     const grown = FINALS.filter(pair => PAIRS[pair]?.startsWith(letter));
     return [asFinal(letter), [moved, ...grown.map(asFinal)]];
   }),
-]);
+);
 
 const ORDINAL = lettersOf('제');
 const ORDINAL_BEFORE_DIGIT = new RegExp(`${ORDINAL}(?=\\d)`, 'g');
@@ -76,9 +73,9 @@ function completions(word: string, followsAWord: boolean): string[] {
   }
   const numbered = words.flatMap(text => {
     const before = text.replace(ORDINAL_BEING_TYPED, '');
-    if (before === text) return [];
-    if (before === '') return followsAWord ? [...'123456789'] : [];
-    return [...'123456789'].map(digit => before + digit);
+    return before !== text && (before !== '' || followsAWord)
+      ? [before + ANY_DIGIT]
+      : [];
   });
   return [...words, ...numbered];
 }
@@ -96,11 +93,11 @@ export function parseTerms(query: string): Term[] {
 
   const terms = words.map((word, index) => {
     const forms = numberings(word, index > 0);
-    const spellings =
-      stillTyping && index === words.length - 1
-        ? forms.flatMap(form => completions(form, index > 0))
-        : forms;
-    return [...new Set(spellings)].map(patternOf);
+    const typing = stillTyping && index === words.length - 1;
+    const spellings = typing
+      ? forms.flatMap(form => completions(form, index > 0))
+      : forms;
+    return [...new Set(spellings)].map(letters => patternOf(letters, typing));
   });
   // A pasted address opens with its province, which no project is indexed by.
   return words.length > 1 && PROVINCES.has(words[0]!) ? terms.slice(1) : terms;
