@@ -23,6 +23,11 @@
         margin: 0 auto;
         background: #fff;
       }
+      /* A covered screen keeps its size. With none, a list would mount every row. */
+      #root [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
     <script src="/config.js"></script>
     <script>

@@ -11,6 +11,9 @@ import {useProjectActions} from '../../components/useProjectActions';
 /** A new result must start at its top, not stay with a row of the last one. */
 const NO_ANCHORING = {disabled: true};
 
+/** About a row beyond each edge: every keystroke redraws all that are mounted. */
+const DRAW_DISTANCE = 100;
+
 type Props = {projects: Project[]; filter: FilterState; origin: Point | null};
 
 export function ProjectList({projects, filter, origin}: Props): ReactNode {
@@ -28,6 +31,7 @@ export function ProjectList({projects, filter, origin}: Props): ReactNode {
         ref={list}
         testID="project-list"
         data={projects}
+        drawDistance={DRAW_DISTANCE}
         maintainVisibleContentPosition={NO_ANCHORING}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
