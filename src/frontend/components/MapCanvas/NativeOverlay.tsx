@@ -13,6 +13,7 @@ import {
   type ReactElement,
   type ReactNode,
   type Ref,
+  useState,
 } from 'react';
 import {PixelRatio, Platform} from 'react-native';
 
@@ -58,6 +59,7 @@ function toElement(
 
 type Props = {
   overlay: Overlay;
+  /** Read once: a change would take the layers off the map and put them back. */
   belowLayerID?: string;
   sourceRef?: Ref<ShapeSource>;
   onPress?: ComponentProps<typeof ShapeSource>['onPress'];
@@ -70,7 +72,8 @@ export const NativeOverlay = memo(function NativeOverlay({
   sourceRef,
   onPress,
 }: Props): ReactNode {
-  const children = layers.map(layer => toElement(layer, belowLayerID));
+  const [below] = useState(belowLayerID);
+  const children = layers.map(layer => toElement(layer, below));
 
   return source.type === 'raster' ? (
     <RasterSource

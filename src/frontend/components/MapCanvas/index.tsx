@@ -11,7 +11,6 @@ import {
   useCallback,
   useEffect,
   useImperativeHandle,
-  useMemo,
   useRef,
   useState,
 } from 'react';
@@ -58,13 +57,13 @@ function toStop({center, zoom}: CameraPosition) {
   return {centerCoordinate: [center.lng, center.lat], zoomLevel: zoom};
 }
 
+function toBounds({ne, sw}: MapState['properties']['bounds']) {
+  return [...sw, ...ne] as Viewport['bounds'];
+}
+
 function toViewport({properties: {center, zoom, bounds}}: MapState): Viewport {
   const [lng = 0, lat = 0] = center;
-  return {
-    center: {lat, lng},
-    zoom,
-    bounds: [...bounds.sw, ...bounds.ne] as Viewport['bounds'],
-  };
+  return {center: {lat, lng}, zoom, bounds: toBounds(bounds)};
 }
 
 export function MapCanvas(props: MapCanvasProps): ReactNode {
@@ -82,14 +81,11 @@ function MapboxCanvas({
   ...handlers
 }: MapCanvasProps) {
   const {locale} = useIntl();
+  const view = useRef<MapView>(null);
   const camera = useRef<ComponentRef<typeof Camera>>(null);
   const projects = useRef<ShapeSource>(null);
   const latest = useLatest(handlers);
-  const [defaults] = useState(() => toStop(initialCamera));
-  const labels = useMemo(
-    () => (base === 'outline' ? undefined : {locale}),
-    [base, locale],
-  );
+  const [opening] = useState(initialCamera);
 
   // Layers belong to a style, so they are mounted anew once each one has loaded.
   const [style, setStyle] = useState({base, loaded: false});
@@ -132,18 +128,28 @@ function MapboxCanvas({
     [latest],
   );
 
-  const overlays = base === 'outline' ? [...ground, ...ours] : ours;
-  // An overlay that comes later must still go under the markers.
-  const top = overlays.findIndex(({id}) => id === PROJECTS);
-  const underMarkers = overlays[top]?.layers[0]?.id;
+  // iOS sends no camera event for the opening view.
+  const reported = useRef(false);
+  async function reportOpeningView() {
+    const corners = await view.current?.getVisibleBounds().catch(() => null);
+    if (!corners || reported.current) return;
+    reported.current = true;
+    const [ne, sw] = corners;
+    latest.current.onMove?.({...opening, bounds: toBounds({ne, sw})}, false);
+  }
+
+  // Each goes under the one before it. On iOS, a layer that is mounted before
+  // the one it goes under is never drawn.
+  const topFirst = [...(base === 'outline' ? ground : []), ...ours].reverse();
 
   return (
     <MapView
+      ref={view}
       {...STYLES[base]}
       testID="map"
       style={StyleSheet.absoluteFill}
       projection="mercator"
-      localizeLabels={labels}
+      localizeLabels={{locale}}
       rotateEnabled={false}
       pitchEnabled={false}
       scrollEnabled={!still}
@@ -154,14 +160,18 @@ function MapboxCanvas({
       scaleBarPosition={{left: 12, bottom: bottomInset + 40}}
       logoPosition={{left: 8, bottom: bottomInset + 8}}
       attributionPosition={{left: 96, bottom: bottomInset + (still ? 0 : 4)}}
-      onDidFinishLoadingStyle={() => setStyle({base, loaded: true})}
+      onDidFinishLoadingStyle={() => {
+        setStyle({base, loaded: true});
+        void reportOpeningView();
+      }}
       // Once the style is there, an error is a tile's, and the last view stays.
       onMapLoadingError={() =>
         !loaded && base !== 'outline' && handlers.onBaseFailed()
       }
-      onCameraChanged={state =>
-        handlers.onMove?.(toViewport(state), state.gestures.isGestureActive)
-      }
+      onCameraChanged={state => {
+        reported.current = true;
+        handlers.onMove?.(toViewport(state), state.gestures.isGestureActive);
+      }}
       onPress={({
         geometry: {
           coordinates: [lng = 0, lat = 0],
@@ -169,18 +179,18 @@ function MapboxCanvas({
       }) => handlers.onTap?.([], {lat, lng})}>
       <Camera
         ref={camera}
-        defaultSettings={defaults}
+        defaultSettings={toStop(opening)}
         minZoomLevel={MIN_ZOOM}
         maxZoomLevel={MAX_ZOOM}
       />
       {loaded && <Images images={IMAGES} />}
       {loaded &&
-        overlays.map((overlay, index) => (
+        topFirst.map((overlay, index) => (
           <NativeOverlay
             key={overlay.id}
             overlay={overlay}
-            belowLayerID={index < top ? underMarkers : undefined}
-            {...(index === top && {
+            belowLayerID={topFirst[index - 1]?.layers[0]?.id}
+            {...(overlay.id === PROJECTS && {
               sourceRef: projects,
               onPress: onPressProjects,
             })}
