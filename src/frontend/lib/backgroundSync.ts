@@ -22,14 +22,19 @@ export function defineBackgroundSync({
     ),
   );
 
+  // One at a time: each call looks at what is registered before it acts.
+  let changes = Promise.resolve();
   function schedule({enabled}: {enabled: boolean}) {
-    const change = enabled
-      ? BackgroundTask.registerTaskAsync(SYNC_TASK, {
-          minimumInterval: INTERVAL_MINUTES,
-        })
-      : BackgroundTask.unregisterTaskAsync(SYNC_TASK);
-    // Where background work is restricted, alerts still come on opening the app.
-    change.catch(console.warn);
+    changes = changes
+      .then(() =>
+        enabled
+          ? BackgroundTask.registerTaskAsync(SYNC_TASK, {
+              minimumInterval: INTERVAL_MINUTES,
+            })
+          : BackgroundTask.unregisterTaskAsync(SYNC_TASK),
+      )
+      // Where background work is restricted, alerts still come on opening the app.
+      .catch(console.warn);
   }
   schedule(subscription.state.getState());
   subscription.state.subscribe(schedule);

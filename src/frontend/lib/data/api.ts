@@ -24,24 +24,35 @@ export type Api = {
 };
 
 export function createApi(backendUrl: string): Api {
+  /** "Not found" is null, which only a nullable schema accepts. */
+  async function download(path: string, signal: AbortSignal): Promise<unknown> {
+    const response = await fetch(backendUrl + path, {signal});
+    if (response.ok) return response.json();
+    if (response.status === 404) return null;
+    throw new Error(`${path} answered ${response.status}`);
+  }
+
   async function get<Value>(
     path: string,
     schema: v.GenericSchema<unknown, Value>,
     timeoutMs = SMALL_TIMEOUT_MS,
   ): Promise<Value> {
     const controller = new AbortController();
-    const timer = setTimeout(() => controller.abort(), timeoutMs);
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    // Aborting is not enough: on Android, Expo's fetch never settles a body
+    // whose connection was dropped or aborted.
+    const timeout = new Promise<never>((_, reject) => {
+      timer = setTimeout(() => {
+        reject(new Error(`${path} timed out`));
+        controller.abort();
+      }, timeoutMs);
+    });
     try {
-      const response = await fetch(backendUrl + path, {
-        signal: controller.signal,
-      });
-      if (!response.ok && response.status !== 404) {
-        throw new Error(`${path} answered ${response.status}`);
-      }
-      // "Not found" is null, which only a nullable schema accepts.
-      return v.parse(schema, response.ok ? await response.json() : null, {
-        abortEarly: true,
-      });
+      const body = await Promise.race([
+        download(path, controller.signal),
+        timeout,
+      ]);
+      return v.parse(schema, body, {abortEarly: true});
     } finally {
       clearTimeout(timer);
     }

@@ -59,10 +59,12 @@ export function createQueries({
     dataset: Dataset,
     loaded?: LoadedDataset,
   ): number | undefined {
+    if (!loaded) return undefined;
     const checked = cache.read(`${dataset}.checked`);
-    return checked?.version === loaded?.version
-      ? checked?.at
-      : loaded?.fetchedAt;
+    const at =
+      checked?.version === loaded.version ? checked.at : loaded.fetchedAt;
+    // A time from a clock that ran ahead would count as fresh until it came.
+    return Math.min(at, Date.now());
   }
 
   async function syncOutlines(): Promise<LoadedOutlines | null> {
