@@ -39,6 +39,8 @@ const m = defineMessages({
 // launch other apps. So all pass, and `onShouldStartLoadWithRequest` decides.
 const ALL_ORIGINS = ['*'];
 
+const NO_DETECTORS: ['none'] = ['none'];
+
 export function SourceScreen({
   route,
   navigation,
@@ -62,6 +64,14 @@ export function SourceScreen({
     if (!isWebUrl(page.url) || !(await openLink({app: null, web: page.url}))) {
       showToast(intl.formatMessage(m.noBrowser));
     }
+  }
+
+  // Not through `source`, which ignores an address that it was given before.
+  function openHere(url: string) {
+    if (isWebUrl(url))
+      view.current?.injectJavaScript(
+        `location.assign(${JSON.stringify(url)});`,
+      );
   }
 
   function retry() {
@@ -106,9 +116,7 @@ export function SourceScreen({
             source={{uri}}
             originWhitelist={ALL_ORIGINS}
             onShouldStartLoadWithRequest={({url}) => isWebUrl(url)}
-            onOpenWindow={({nativeEvent: {targetUrl}}) =>
-              isWebUrl(targetUrl) && setUri(targetUrl)
-            }
+            onOpenWindow={({nativeEvent}) => openHere(nativeEvent.targetUrl)}
             onNavigationStateChange={state =>
               isWebUrl(state.url) && setPage(state)
             }
@@ -119,7 +127,7 @@ export function SourceScreen({
             onHttpError={() => setFailed(true)}
             onRenderProcessGone={() => setFailed(true)}
             onContentProcessDidTerminate={() => setFailed(true)}
-            dataDetectorTypes={['none']}
+            dataDetectorTypes={NO_DETECTORS}
             allowsLinkPreview={false}
           />
         </>
