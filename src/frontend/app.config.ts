@@ -18,7 +18,6 @@ const config: ExpoConfig = {
   version,
   platforms: ['android', 'ios', 'web'],
   orientation: 'portrait',
-  userInterfaceStyle: 'light',
   icon: './assets/icon.png',
   locales: {
     ko: {
@@ -32,6 +31,7 @@ const config: ExpoConfig = {
   },
   ios: {
     bundleIdentifier: applicationId,
+    userInterfaceStyle: 'light',
     config: {usesNonExemptEncryption: false},
   },
   android: {
@@ -40,19 +40,14 @@ const config: ExpoConfig = {
       foregroundImage: './assets/mark.png',
       backgroundColor: colors.navy,
     },
-    blockedPermissions: [
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
-      'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.VIBRATE',
-    ],
   },
   web: {name: 'Redevelopment Project Map', favicon: './assets/icon.png'},
   plugins: [
     // First, because a plugin listed earlier has the last word.
-    '../../expo-config-plugins/withoutPush.ts',
+    ['../../expo-config-plugins/withoutUnusedAccess.ts', {development}],
     ['../../expo-config-plugins/withPlainHttpPolicy.ts', {development}],
     '../../expo-config-plugins/withOutsideMaps.ts',
+    '../../expo-config-plugins/withLightTheme.ts',
     '@rnmapbox/maps',
     '@react-native-vector-icons/material-design-icons',
     'expo-background-task',
