@@ -159,9 +159,11 @@ test('any Hangul is found at every key on the way to it', () => {
   );
 });
 
-test('any text at all finds itself', () => {
+test('text in any script finds itself', () => {
   fc.assert(
     fc.property(fc.string({unit: 'grapheme', maxLength: 12}), text => {
+      // A typed ㄺ means ㄹ and ㄱ, so it doesn't find a lone ㄺ in a name.
+      fc.pre(!/[ㄳㄵㄶㄺ-ㅀㅄ]/.test(text));
       expect(filterTexts([text], parseTerms(text))).toEqual([text]);
     }),
     {numRuns: 1000},
