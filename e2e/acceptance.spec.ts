@@ -18,7 +18,7 @@ async function firstLaunch({page, app, map}, {url, shown}) {
   await page.goto(url);
   await expect(app.sheet).toContainText('not an official government app');
   await expect(page.getByRole('tab')).toHaveCount(0);
-  await app.button('I understand').tap();
+  await app.acceptDisclaimer();
   await app.expectCount(shown.length);
 
   await map.jumpTo(CITY_HALL, 6);

@@ -39,10 +39,28 @@ export class App {
     await expect(tab).toHaveAttribute('aria-selected', 'true');
   }
 
+  /** A sheet mounts below the screen, and a tap sent as it rises would miss. */
+  async sheetRisen(): Promise<void> {
+    const title = this.sheet.getByRole('heading').first();
+    await expect(title).toBeInViewport({ratio: 1});
+    await title.evaluate(async element => {
+      for (let top = NaN, stillFrames = 0; stillFrames < 3;) {
+        await new Promise(requestAnimationFrame);
+        const now = element.getBoundingClientRect().top;
+        stillFrames = now === top ? stillFrames + 1 : 0;
+        top = now;
+      }
+    });
+  }
+
+  acceptDisclaimer(): Promise<void> {
+    return this.finishSheet(this.button(/I understand|확인했습니다/));
+  }
+
   /** A first launch, through the disclaimer, until every dataset is stored. */
   async launch({url}: {url: string}): Promise<void> {
     await this.page.goto(url);
-    await this.button(/I understand|확인했습니다/).tap();
+    await this.acceptDisclaimer();
     await expect(this.part('result-count')).toBeVisible();
     await this.page.waitForFunction(
       names =>
@@ -66,12 +84,14 @@ export class App {
 
   /** Taps something that closes the open sheet. */
   async finishSheet(target: Locator): Promise<void> {
+    await this.sheetRisen();
     await target.tap();
     await expect(this.sheet).toHaveCount(0);
   }
 
   async openFilter(facet: string): Promise<void> {
     await this.button(/^Filter/).tap();
+    await this.sheetRisen();
     await this.tab(facet);
   }
 

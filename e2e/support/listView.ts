@@ -58,7 +58,9 @@ export class ListView {
             main,
             box: main.parentElement!.getBoundingClientRect(),
           }))
-          .filter(({box}) => box.bottom > frame.top && box.top < frame.bottom)
+          .filter(
+            ({box}) => box.bottom > frame.top + 3 && box.top < frame.bottom,
+          )
           .sort((a, b) => a.box.top - b.box.top);
         const last = visible.at(-1)?.box;
         const atEnd = list.scrollTop + frame.height >= list.scrollHeight - 2;
