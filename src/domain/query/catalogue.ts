@@ -2,6 +2,7 @@ import {memoizeLast} from '../memoizeLast';
 import type {Project} from '../project';
 import {indexProjects, type ProjectIndex} from '../search/projectIndex';
 import {type Phase, phaseOf} from '../stage';
+import {type Field, type Holders, holdersOf} from './fields';
 import {mergeByName} from './mergeByName';
 
 /** Every loaded project. A project's position is its rank by name. */
@@ -11,6 +12,7 @@ export type Catalogue = {
   positions: number[];
   /** Built on first use, which keeps it off the way to the first screen. */
   searchIndex: () => ProjectIndex;
+  holders: (field: Field) => Holders;
   byId: () => Map<string, Project>;
   /** The cities in the province's own data. Seoul has works in some others. */
   gyeonggiDistricts: () => Set<string>;
@@ -18,11 +20,13 @@ export type Catalogue = {
 
 export function createCatalogue(...datasets: Project[][]): Catalogue {
   const projects = mergeByName(datasets);
+  const holders: Partial<Record<Field, Holders>> = {};
   return {
     projects,
     phases: projects.map(phaseOf),
     positions: projects.map((_, position) => position),
     searchIndex: memoizeLast(() => indexProjects(projects)),
+    holders: field => (holders[field] ??= holdersOf(projects, field)),
     byId: memoizeLast(
       () => new Map(projects.map(project => [project.id, project])),
     ),

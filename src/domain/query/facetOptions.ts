@@ -2,19 +2,13 @@ import {compareNames} from '../compareNames';
 import {DISTRICTS} from '../districts';
 import {type Criteria, type Facets, NO_FACETS} from '../filter';
 import {type Project, RENEWAL_TYPES} from '../project';
-import {phaseOf, PHASES} from '../stage';
+import {PHASES} from '../stage';
 import {appliesTo} from './activeFacets';
 import type {Catalogue} from './catalogue';
+import {VALUE_OF} from './fields';
 import {select} from './select';
 
 export type FacetOption = {value: string; count: number};
-
-const VALUE_OF: Record<keyof Facets, (project: Project) => string | null> = {
-  types: project => project.type,
-  stages: phaseOf,
-  districts: project => project.district,
-  authorities: project => project.orderingAuthority,
-};
 
 function tally(projects: Project[], facet: keyof Facets): Map<string, number> {
   const counts = new Map<string, number>();

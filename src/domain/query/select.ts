@@ -1,41 +1,41 @@
 import {DATASETS} from '../dataset';
-import type {Criteria} from '../filter';
+import {type Criteria, FACETS} from '../filter';
 import {searchProjects} from '../search/projectIndex';
 import {parseTerms} from '../search/terms';
+import {PHASES} from '../stage';
 import {activeFacets} from './activeFacets';
 import type {Catalogue} from './catalogue';
+import type {Field} from './fields';
 
-/** Null allows anything. */
-function allowing(values: string[]): Set<string | null> | null {
-  return values.length > 0 ? new Set(values) : null;
-}
+/** Finished works show only when their status is picked. */
+const USUAL_PHASES = PHASES.filter(phase => phase !== 'completed');
 
 /** The positions that the datasets and facets let through. */
 export function filterPositions(
-  {projects, phases}: Catalogue,
+  catalogue: Catalogue,
   positions: number[],
   criteria: Omit<Criteria, 'query'>,
 ): number[] {
-  const active = activeFacets(criteria);
-  const types = allowing(active.types);
-  const districts = allowing(active.districts);
-  const authorities = allowing(active.authorities);
-  const stages = allowing(active.stages);
-  const datasets = DATASETS.every(one => criteria.datasets.includes(one))
-    ? null
-    : new Set(criteria.datasets);
+  // Judging each value once is far less work than judging each project.
+  const refused = new Uint8Array(catalogue.projects.length);
+  function allowOnly(field: Field, values: readonly (string | null)[]) {
+    const allowed = new Set(values);
+    catalogue.holders(field).forEach((holders, value) => {
+      if (allowed.has(value)) return;
+      for (let index = holders.length; index-- > 0;)
+        refused[holders[index]!] = 1;
+    });
+  }
 
-  return positions.filter(at => {
-    const project = projects[at]!;
-    return (
-      (authorities === null || authorities.has(project.orderingAuthority)) &&
-      (districts === null || districts.has(project.district)) &&
-      (types === null || types.has(project.type)) &&
-      (datasets === null || datasets.has(project.dataset)) &&
-      // Finished works show only when their status is picked.
-      (stages === null ? phases[at] !== 'completed' : stages.has(phases[at]!))
-    );
-  });
+  const active = activeFacets(criteria);
+  if (active.stages.length === 0) active.stages = USUAL_PHASES;
+  for (const facet of FACETS) {
+    if (active[facet].length > 0) allowOnly(facet, active[facet]);
+  }
+  if (DATASETS.some(one => !criteria.datasets.includes(one))) {
+    allowOnly('datasets', criteria.datasets);
+  }
+  return positions.filter(at => refused[at] === 0);
 }
 
 export function searchPositions(
