@@ -19,7 +19,8 @@ test.describe('on the sample', () => {
         selectionEnd: 1,
       });
     // What a Korean keyboard sends for 마포: the ㅍ first closes 마, then moves on.
-    async function typeMapo(afterEachKey) {
+    async function typeMapo(field, afterEachKey) {
+      await field.tap();
       for (const [done, syllable] of [
         ['', 'ㅁ'],
         ['', '마'],
@@ -28,24 +29,22 @@ test.describe('on the sample', () => {
       ]) {
         if (done) await cdp.send('Input.insertText', {text: done});
         await compose(syllable);
-        await expect(list.search).toHaveValue(done + syllable);
+        await expect(field).toHaveValue(done + syllable);
         await afterEachKey();
       }
       await cdp.send('Input.insertText', {text: '포'});
-      await expect(list.search).toHaveValue('마포');
+      await expect(field).toHaveValue('마포');
     }
 
-    await list.search.tap();
-    await typeMapo(() => expect(list.rows.first()).toBeVisible());
+    await typeMapo(list.search, () => expect(list.rows.first()).toBeVisible());
     await expect(list.rows.filter({hasNotText: 'Mapo'})).toHaveCount(0);
     await app.button('Clear search').tap();
 
     await app.openFilter('Authority');
-    await list.search.tap();
-    await typeMapo(() =>
-      expect(app.choice('checkbox', /./).first()).toBeVisible(),
+    await typeMapo(app.sheet.getByRole('searchbox'), () =>
+      expect(app.sheet.getByRole('checkbox').first()).toBeVisible(),
     );
-    await expect(app.choice('checkbox', /./).first()).toContainText('마포');
+    await expect(app.sheet.getByRole('checkbox').first()).toContainText('마포');
   });
 
   test('an empty result names its cause, and offers the way out', async ({

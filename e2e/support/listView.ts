@@ -65,7 +65,12 @@ export class ListView {
         const last = visible.at(-1)?.box;
         const atEnd = list.scrollTop + frame.height >= list.scrollHeight - 2;
         const filled = last && (atEnd || last.bottom >= frame.bottom - 1);
-        if (!filled) continue;
+        // After a jump, the list takes a moment to close every gap.
+        const gapless = visible.every(
+          ({box}, at) =>
+            box.top <= (visible[at - 1]?.box.bottom ?? frame.top + 3) + 2,
+        );
+        if (!filled || !gapless) continue;
 
         for (const {main} of visible) {
           const text = (main as HTMLElement).innerText;

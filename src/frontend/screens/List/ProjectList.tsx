@@ -11,8 +11,8 @@ import {useProjectActions} from '../../components/useProjectActions';
 /** A new result must start at its top, not stay with a row of the last one. */
 const NO_ANCHORING = {disabled: true};
 
-/** About a row beyond each edge: every keystroke redraws all that are mounted. */
-const DRAW_DISTANCE = 100;
+/** As on phones. A browser's default is twice that, which slows every keystroke. */
+const DRAW_DISTANCE = 250;
 
 type Props = {projects: Project[]; filter: FilterState; origin: Point | null};
 
