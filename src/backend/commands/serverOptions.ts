@@ -1,5 +1,7 @@
 import {type Command, InvalidArgumentError} from 'commander';
 
+import {DAY_MS} from '../../domain/dates';
+
 export type ServerFlags = {
   data?: string;
   out?: string;
@@ -9,7 +11,7 @@ export type ServerFlags = {
   syncEvery?: number;
 };
 
-const UNIT_MS = {s: 1000, m: 60_000, h: 3_600_000, d: 86_400_000};
+const UNIT_MS = {s: 1000, m: 60_000, h: 3_600_000, d: DAY_MS};
 const LONGEST_MS = 7 * UNIT_MS.d;
 
 export function parsePort(text: string): number {

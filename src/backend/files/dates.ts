@@ -1,6 +1,6 @@
+import {DAY_MS} from '../../domain/dates';
 import {likeliestStyles, type Style} from './styles';
 
-const DAY_MS = 86_400_000;
 const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);
 const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 

@@ -1,4 +1,4 @@
-const DAY_MS = 86_400_000;
+import {DAY_MS} from '../../domain/dates';
 
 /** The first of this month, so that the sample neither ages nor changes daily. */
 export function startOfThisMonth(): string {

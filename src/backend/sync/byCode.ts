@@ -1,3 +1,4 @@
+import {DAY_MS} from '../../domain/dates';
 import {messageOf} from '../errors';
 import {startProgress} from '../progress';
 import {CALLS_AT_ONCE} from '../providers/paging';
@@ -23,7 +24,7 @@ export async function refreshAnswers<T>(
   const fetchedAt = (code: string) => answers.get(code)?.[0] ?? 0;
   // Shuffled, so that a few works that always fail can't hold up all the others.
   const due = codes
-    .filter(code => Math.abs(now - fetchedAt(code)) >= REUSE_DAYS * 86_400_000)
+    .filter(code => Math.abs(now - fetchedAt(code)) >= REUSE_DAYS * DAY_MS)
     .map(code => ({code, turn: Math.random()}))
     .sort((a, b) => a.turn - b.turn);
   const progress = startProgress(title, due.length);

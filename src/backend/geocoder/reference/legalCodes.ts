@@ -1,11 +1,10 @@
+import {DAY_MS} from '../../../domain/dates';
 import {OperatorError} from '../../errors';
 import {dateReader} from '../../files/dates';
 import {readTable} from '../../files/table';
 import {sigunguOfRow} from '../address/sigungu';
 import {type Gazetteer, isTown} from '../places/gazetteer';
 import {addLegalCodes, type LegalCode} from '../places/renames';
-
-const DAY_MS = 86_400_000;
 
 const SHAPE = {
   columns: {
