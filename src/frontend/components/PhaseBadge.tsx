@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import type {Phase} from '../../domain/stage';
@@ -6,7 +6,7 @@ import {colors} from '../lib/theme';
 import {PhaseMark} from './PhaseMark';
 import {Text} from './Text';
 
-export function PhaseBadge({
+export const PhaseBadge = memo(function PhaseBadge({
   phase,
   label,
 }: {
@@ -21,7 +21,7 @@ export function PhaseBadge({
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

@@ -1,4 +1,4 @@
-import {memo, type ReactNode} from 'react';
+import {memo, type ReactNode, useMemo} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 
@@ -56,7 +56,15 @@ export const ProjectRow = memo(function ProjectRow({
   ...accessibility
 }: Props): ReactNode {
   const intl = useIntl();
-  const scale = describeScale(intl, project);
+  // A keystroke changes only the highlight of a row that stays.
+  const {place, phase, scale} = useMemo(
+    () => ({
+      place: describePlaceAndType(intl, project),
+      phase: describePhase(intl, project),
+      scale: describeScale(intl, project),
+    }),
+    [intl, project],
+  );
   const distance =
     origin &&
     isPlaced(project) &&
@@ -73,17 +81,11 @@ export const ProjectRow = memo(function ProjectRow({
           <Highlighted text={project.name} terms={terms} />
         </Text>
         <Text variant="quiet">
-          <Highlighted
-            text={describePlaceAndType(intl, project)}
-            terms={terms}
-          />
+          <Highlighted text={place} terms={terms} />
           {!isPlaced(project) && ` · ${intl.formatMessage(common.noLocation)}`}
         </Text>
         <View style={rowStyles.facts}>
-          <PhaseBadge
-            phase={phaseOf(project)}
-            label={describePhase(intl, project)}
-          />
+          <PhaseBadge phase={phaseOf(project)} label={phase} />
           {scale ? (
             <Text variant="quiet" color={colors.ink} style={styles.scale}>
               {scale}

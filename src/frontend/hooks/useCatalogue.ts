@@ -18,6 +18,7 @@ export function useCatalogue(): Catalogue {
   );
 }
 
-export function useProjectQuery(): Query {
-  return queryOf(useCatalogue());
+export function useProjectQuery(): Query & {catalogue: Catalogue} {
+  const catalogue = useCatalogue();
+  return {...queryOf(catalogue), catalogue};
 }

@@ -1,7 +1,6 @@
 import type {Bounds, Point} from '../../../domain/geo';
 import type {Camera} from './types';
 
-export const SEOUL_CENTER: Point = {lat: 37.553, lng: 126.988};
 export const SEOUL_BOUNDS: Bounds = [126.8, 37.44, 127.18, 37.69];
 
 export const MIN_ZOOM = 6;

@@ -12,7 +12,7 @@ import {RequireData} from '../../components/RequireData';
 import {ResultCount} from '../../components/ResultCount';
 import {SearchField} from '../../components/SearchField';
 import {useServices} from '../../contexts/ServicesContext';
-import {useCatalogue, useProjectQuery} from '../../hooks/useCatalogue';
+import {useProjectQuery} from '../../hooks/useCatalogue';
 import {useFilter} from '../../hooks/useFilter';
 import {useLocation} from '../../hooks/useLocation';
 import {useResultNotes} from '../../hooks/useResultNotes';
@@ -35,8 +35,7 @@ function Results() {
   const store = useServices().filter;
   const {params} = useRoute<RouteProp<TabRoutes, 'List'>>();
   const filter = useFilter();
-  const catalogue = useCatalogue();
-  const query = useProjectQuery();
+  const {catalogue, ...query} = useProjectQuery();
   const {position} = useLocation();
 
   // "Near me" lapses when the permission is taken away.

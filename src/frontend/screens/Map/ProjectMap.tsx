@@ -6,7 +6,7 @@ import {useStore} from 'zustand';
 import {MapCanvas} from '../../components/MapCanvas';
 import type {MapHandle} from '../../components/MapCanvas/props';
 import {useServices} from '../../contexts/ServicesContext';
-import {useCatalogue, useProjectQuery} from '../../hooks/useCatalogue';
+import {useProjectQuery} from '../../hooks/useCatalogue';
 import {useFilter} from '../../hooks/useFilter';
 import {useLocation} from '../../hooks/useLocation';
 import {useMapBase} from '../../hooks/useMapBase';
@@ -40,8 +40,8 @@ export function ProjectMap(): ReactNode {
   const {position} = useLocation();
 
   const filter = useFilter();
-  const catalogue = useCatalogue();
-  const matches = useProjectQuery().matches(filter);
+  const {catalogue, ...query} = useProjectQuery();
+  const matches = query.matches(filter);
   const markers = useMemo(
     () => toMarkers(matches.map(at => catalogue.projects[at]!)),
     [catalogue, matches],
