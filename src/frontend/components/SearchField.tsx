@@ -26,7 +26,7 @@ type Props = {
 
 /**
  * Uncontrolled, because writing text back into the field breaks a Hangul
- * syllable being composed. The owner can only empty it.
+ * syllable being composed. Text that the owner sets starts a new field.
  */
 export function SearchField({
   label,
@@ -36,14 +36,16 @@ export function SearchField({
 }: Props): ReactNode {
   const intl = useIntl();
   const input = useRef<TextInput>(null);
-  const [firstText] = useState(text);
+  const [start, setStart] = useState({key: 0, text});
   const typed = useRef(text);
 
   useEffect(() => {
-    if (text === '' && typed.current !== '') {
-      typed.current = '';
-      input.current?.clear();
-    }
+    if (text === typed.current) return;
+    typed.current = text;
+    // Clearing keeps the keyboard open.
+    if (text === '') input.current?.clear();
+    // eslint-disable-next-line react-hooks/set-state-in-effect -- State could lag a keystroke and restart the field mid-syllable; the ref cannot.
+    else setStart(({key}) => ({key: key + 1, text}));
   }, [text]);
 
   useEffect(() => {
@@ -54,12 +56,13 @@ export function SearchField({
     <View style={styles.field}>
       <Icon name="magnify" color={colors.muted} />
       <TextInput
+        key={start.key}
         ref={input}
         role="searchbox"
         aria-label={label}
         placeholder={label}
         placeholderTextColor={colors.muted}
-        defaultValue={firstText}
+        defaultValue={start.text}
         onChangeText={next => {
           typed.current = next;
           onChange(next);
