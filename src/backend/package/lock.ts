@@ -1,7 +1,8 @@
-import {mkdirSync, readFileSync, rmSync, writeFileSync} from 'node:fs';
+import {existsSync, mkdirSync, readFileSync, rmSync} from 'node:fs';
 import {hostname} from 'node:os';
 import {setTimeout as sleep} from 'node:timers/promises';
 import lockfile from 'proper-lockfile';
+import writeFileAtomic from 'write-file-atomic';
 
 import {OperatorError} from '../errors';
 import type {Log} from '../progress';
@@ -46,10 +47,17 @@ export async function withLock<T>(
 
 async function tryLock(path: string): Promise<(() => Promise<void>) | null> {
   const holderFile = `${path}.holder`;
+  const sign = () =>
+    writeFileAtomic.sync(holderFile, `${hostname()} ${process.pid}`, {
+      fsync: false,
+    });
+
   if (holderHasDied(holderFile)) {
-    rmSync(holderFile, {force: true});
     rmSync(`${path}.lock`, {recursive: true, force: true});
   }
+  // Signed before the lock exists and until it is gone, so that a kill at any
+  // moment leaves a name. The winner of a race signs again.
+  if (!existsSync(`${path}.lock`)) sign();
 
   let lost = false;
   try {
@@ -59,12 +67,12 @@ async function tryLock(path: string): Promise<(() => Promise<void>) | null> {
       update: STALE_MS / 10,
       onCompromised: () => (lost = true),
     });
-    writeFileSync(holderFile, `${hostname()} ${process.pid}`);
+    sign();
     return async () => {
       if (lost) return;
-      rmSync(holderFile, {force: true});
       // A lock left behind goes stale, and must not hide the job's own result.
       await unlock().catch(() => {});
+      rmSync(holderFile, {force: true});
     };
   } catch (error) {
     if ((error as NodeJS.ErrnoException).code === 'ELOCKED') return null;

@@ -8,8 +8,10 @@ import {expect, test} from 'vitest';
 import {tempDir} from '../../../test/tempDir';
 import {loadSnapshot} from '../server/snapshot';
 import {publicPath, updatePackage} from './index';
+import {withLock} from './lock';
 
 const WRITER = ['--import', 'tsx', 'test/publishRounds.ts'];
+const DYING = ['--import', 'tsx', 'test/dieHoldingLock.ts'];
 
 /** The round that the state holds, having checked that all files agree on it. */
 async function wholeRound(outDir) {
@@ -44,6 +46,19 @@ test('a kill at any moment leaves a whole package that the next sync can open', 
     last = round;
   }
 });
+
+test.each(['taking', 'releasing'])(
+  'a writer killed while %s the lock makes nobody wait',
+  async moment => {
+    const outDir = tempDir();
+    const writer = spawn(process.execPath, [...DYING, outDir, moment]);
+    expect(await once(writer, 'exit')).toEqual([null, 'SIGKILL']);
+    const log = message => expect.fail(message);
+    expect(await withLock({outDir, name: 'release', log}, async () => 1)).toBe(
+      1,
+    );
+  },
+);
 
 test('syncs at once take turns, so none loses what another wrote', async () => {
   const out = tempDir();
