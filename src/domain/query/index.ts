@@ -11,6 +11,8 @@ export type Query = {
   /** What Map and List both show. The same array until the criteria change. */
   matches: (criteria: Criteria) => number[];
   sorted: (matches: number[], sort: Sort, origin: Point | null) => Project[];
+  /** Builds the search index, so that the first keystroke need not. Free once built. */
+  prepareSearch: () => void;
 };
 
 /** Redoes only what changed: a keystroke neither filters nor sorts again. */
@@ -52,5 +54,6 @@ export function createQuery(catalogue: Catalogue): Query {
         rankings[sort](catalogue, sort, sort === 'distance' ? origin : null),
         matches,
       ),
+    prepareSearch: () => void catalogue.searchIndex(),
   };
 }
