@@ -1,5 +1,3 @@
-import {unzipSync} from 'fflate';
-
 import type {Grid} from './header';
 import {MEGABYTE} from './text';
 
@@ -9,7 +7,8 @@ export function isWorkbook(bytes: Buffer): boolean {
   return bytes.toString('latin1', 0, 4) === 'PK\x03\x04';
 }
 
-function refuseOversized(bytes: Buffer): void {
+async function refuseOversized(bytes: Buffer): Promise<void> {
+  const {unzipSync} = await import('fflate');
   let total = 0;
   unzipSync(bytes, {
     filter: ({originalSize}) => {
@@ -30,7 +29,7 @@ function cellText(cell: unknown): string {
 
 /** Every sheet of an .xlsx file, with dates as ISO text. */
 export async function parseWorkbook(bytes: Buffer): Promise<Grid[]> {
-  refuseOversized(bytes);
+  await refuseOversized(bytes);
   const {default: readSheets} = await import('read-excel-file/node');
   const sheets = await readSheets(bytes);
   return sheets.map(({data}) => data.map(row => row.map(cellText)));

@@ -1,5 +1,3 @@
-import type {Readable} from 'node:stream';
-
 /** Hands out a stream's bytes in pieces of any length. */
 export class ByteQueue {
   private buffer: Buffer = Buffer.alloc(0);
@@ -7,12 +5,10 @@ export class ByteQueue {
   private readonly chunks: AsyncIterator<Buffer>;
 
   constructor(
-    private readonly stream: Readable,
-    private readonly name: string,
+    stream: AsyncIterable<Buffer>,
+    readonly name: string,
   ) {
     this.chunks = stream[Symbol.asyncIterator]();
-    // The iterator reports it; until the first read nothing else listens.
-    stream.on('error', () => {});
   }
 
   /** The bytes if they have arrived, which spares most records an `await`. */
@@ -34,7 +30,12 @@ export class ByteQueue {
     return this.buffer.subarray(0, length);
   }
 
-  close(): void {
-    this.stream.destroy();
+  /** Reads to the end, where a zip checks what it has given. */
+  async drain(): Promise<void> {
+    while (!(await this.chunks.next()).done);
+  }
+
+  async close(): Promise<void> {
+    await this.chunks.return?.();
   }
 }

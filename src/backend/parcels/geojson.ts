@@ -3,36 +3,47 @@ import {createReadStream} from 'node:fs';
 
 import {findLotFields, makeLot} from './lot';
 import {alreadyLngLat, EPSG, projectionOf} from './projection';
-import {MAX_SHAPE_BYTES, type Shape, type ToLngLat} from './shape';
+import {
+  CHUNK_BYTES,
+  type Lot,
+  MAX_SHAPE_BYTES,
+  type Shape,
+  type ToLngLat,
+} from './shape';
 
 /** The `crs` member that QGIS and GDAL write before the features. */
 type NamedCrs = {type: 'name'; properties?: {name?: unknown}};
 
-export async function* readGeoJson(file: string): AsyncIterable<Shape> {
+export async function* readGeoJson(file: string): AsyncIterable<Shape[]> {
   let toLngLat = alreadyLngLat;
-  for await (const text of secondLevelObjects(file)) {
-    const member: Feature | NamedCrs = JSON.parse(text);
-    if (member.type === 'name') toLngLat = projectionNamed(member);
-    if (!('geometry' in member)) continue;
-
-    const rings = ringsOf(member.geometry)
-      .filter(ring => ring.length >= 3)
-      .map(flatten);
-    if (rings.length === 0) continue;
-    const {pnu, dong, label} = findLotFields(
-      Object.entries(member.properties ?? {}),
-      ([name]) => name,
-    );
-    // A PNU saved as a number has lost its last digits, and so its lot.
-    const lot = makeLot(
-      typeof pnu?.[1] === 'string' ? pnu[1].trim() : '',
-      String(dong?.[1] ?? '')
-        .trim()
-        .normalize(),
-      () => String(label?.[1] ?? '').normalize(),
-    );
-    yield {lot, rings, toLngLat};
+  for await (const texts of secondLevelObjects(file)) {
+    const batch: Shape[] = [];
+    for (const text of texts) {
+      const member: Feature | NamedCrs = JSON.parse(text);
+      if (member.type === 'name') toLngLat = projectionNamed(member);
+      if (!('geometry' in member)) continue;
+      const rings = ringsOf(member.geometry)
+        .filter(ring => ring.length >= 3)
+        .map(flatten);
+      if (rings.length > 0) batch.push({lot: lotOf(member), rings, toLngLat});
+    }
+    yield batch;
   }
+}
+
+function lotOf({properties}: Feature): Lot {
+  const {pnu, dong, label} = findLotFields(
+    Object.entries(properties ?? {}),
+    ([name]) => name,
+  );
+  // A PNU saved as a number has lost its last digits, and so its lot.
+  return makeLot(
+    typeof pnu?.[1] === 'string' ? pnu[1].trim() : '',
+    String(dong?.[1] ?? '')
+      .trim()
+      .normalize(),
+    () => String(label?.[1] ?? '').normalize(),
+  );
 }
 
 function projectionNamed(crs: NamedCrs): ToLngLat {
@@ -58,7 +69,9 @@ function ringsOf(geometry: Geometry | null): Position[][] {
 
 function flatten(positions: Position[]): number[] {
   const ring: number[] = [];
-  for (const [x, y] of positions) {
+  for (const position of positions) {
+    const x = position[0];
+    const y = position[1];
     if (typeof x !== 'number' || typeof y !== 'number') {
       throw new Error(`${JSON.stringify([x, y])} is not a pair of numbers`);
     }
@@ -68,7 +81,7 @@ function flatten(positions: Position[]): number[] {
 }
 
 /** Cuts out the features, since a province is too large to parse at once. */
-async function* secondLevelObjects(file: string): AsyncIterable<string> {
+async function* secondLevelObjects(file: string): AsyncIterable<string[]> {
   const utf8 = new TextDecoder('utf-8', {fatal: true});
   // A brace, a whole string, or the start of one that the next chunk ends.
   const token = /[{}]|"[^"\\]*(?:\\.[^"\\]*)*"|"/gs;
@@ -76,7 +89,10 @@ async function* secondLevelObjects(file: string): AsyncIterable<string> {
   let scanned = 0;
   let start = 0;
   let depth = 0;
-  for await (const chunk of createReadStream(file, {highWaterMark: 2 ** 18})) {
+  for await (const chunk of createReadStream(file, {
+    highWaterMark: CHUNK_BYTES,
+  })) {
+    const objects: string[] = [];
     text += utf8.decode(chunk, {stream: true});
     token.lastIndex = scanned;
     scanned = text.length;
@@ -87,9 +103,10 @@ async function* secondLevelObjects(file: string): AsyncIterable<string> {
       }
       if (match[0] === '{' && ++depth === 2) start = match.index;
       if (match[0] === '}' && depth-- === 2) {
-        yield text.slice(start, match.index + 1);
+        objects.push(text.slice(start, match.index + 1));
       }
     }
+    yield objects;
     const done = depth >= 2 ? start : scanned;
     text = text.slice(done);
     scanned -= done;

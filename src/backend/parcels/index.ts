@@ -4,12 +4,14 @@ import {extname, join} from 'node:path';
 
 import {type Bounds, type Point, withinBounds} from '../../domain/geo';
 import {messageOf, OperatorError} from '../errors';
-import {LITTER, readUnzipped, readZip} from './containers';
+import {LITTER} from '../files/litter';
 import {readGeoJson} from './geojson';
 import {innerPoint} from './innerPoint';
 import type {Lot, Ring, Shape, ToLngLat} from './shape';
+import {readUnzipped} from './unzipped';
+import {readZip} from './zip';
 
-export {filesOf} from './containers';
+export {filesOf} from './unzipped';
 export type {Lot, Ring} from './shape';
 
 /** `rings` are outlines and holes alike, as `[lng, lat, lng, lat, …]`. */
@@ -17,7 +19,7 @@ export type Parcel = Lot & {rings: Ring[]};
 
 export type ParcelPoint = Lot & Point;
 
-const READERS: Record<string, (file: string) => AsyncIterable<Shape>> = {
+const READERS: Record<string, (file: string) => AsyncIterable<Shape[]>> = {
   '.zip': readZip,
   '.shp': readUnzipped,
   '.geojson': readGeoJson,
@@ -39,8 +41,8 @@ export async function listParcelFiles(dataDir: string): Promise<string[]> {
 }
 
 /** Streams a file's parcels. A bad file throws an error that names it. */
-export function readParcels(file: string): AsyncIterable<Parcel> {
-  return read(file, ({lot, rings, toLngLat}) => {
+export async function* readParcels(file: string): AsyncIterable<Parcel> {
+  const batches = read(file, ({lot, rings, toLngLat}) => {
     for (const ring of rings) {
       for (let i = 0; i < ring.length; i += 2) {
         const position = inKorea(toLngLat, ring[i]!, ring[i + 1]!);
@@ -50,12 +52,14 @@ export function readParcels(file: string): AsyncIterable<Parcel> {
     }
     return {pnu: lot.pnu, dong: lot.dong, label: lot.label, rings};
   });
+  for await (const batch of batches) yield* batch;
 }
 
-/** Like `readParcels`, with one point inside each parcel for its outline. */
-export function readParcelPoints(file: string): AsyncIterable<ParcelPoint> {
+/** Like `readParcels`, in batches, with a point inside each for its outline. */
+export function readParcelPoints(file: string): AsyncIterable<ParcelPoint[]> {
   return read(file, ({lot, rings, toLngLat}) => {
-    const [lng, lat] = inKorea(toLngLat, ...innerPoint(rings));
+    const [x, y] = innerPoint(rings);
+    const [lng, lat] = inKorea(toLngLat, x, y);
     return {pnu: lot.pnu, dong: lot.dong, label: lot.label, lat, lng};
   });
 }
@@ -63,14 +67,14 @@ export function readParcelPoints(file: string): AsyncIterable<ParcelPoint> {
 async function* read<Item>(
   file: string,
   convert: (shape: Shape) => Item,
-): AsyncIterable<Item> {
+): AsyncIterable<Item[]> {
   try {
     const reader = READERS[extname(file).toLowerCase()];
     if (!reader) throw new Error('it is not a zip, shapefile or GeoJSON file');
     let empty = true;
-    for await (const shape of reader(file)) {
-      empty = false;
-      yield convert(shape);
+    for await (const shapes of reader(file)) {
+      empty &&= shapes.length === 0;
+      yield shapes.map(convert);
     }
     if (empty) throw new Error('it holds no polygons');
   } catch (cause) {
@@ -83,7 +87,7 @@ async function* read<Item>(
 
 function inKorea(toLngLat: ToLngLat, x: number, y: number) {
   const position = toLngLat(x, y);
-  if (!withinBounds({lng: position[0], lat: position[1]}, KOREA)) {
+  if (!withinBounds({lat: position[1], lng: position[0]}, KOREA)) {
     throw new Error(
       `the point ${x}, ${y} lies outside Korea; check the file's coordinate system`,
     );

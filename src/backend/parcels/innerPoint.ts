@@ -27,20 +27,23 @@ export function innerPoint(rings: Ring[]): [number, number] {
 }
 
 /** Where a horizontal line enters and leaves the parcel, left to right. */
-export function crossingsAt(rings: ArrayLike<number>[], y: number): number[] {
+export function crossingsAt(rings: Ring[], y: number): number[] {
   const crossings: number[] = [];
   for (const ring of rings) {
+    let from = ring[ring.length - 1]!;
     for (let i = 0, j = ring.length - 2; i < ring.length; j = i, i += 2) {
-      const from = ring[j + 1]!;
       const to = ring[i + 1]!;
       if (from > y !== to > y) {
         crossings.push(
           ring[j]! + ((y - from) / (to - from)) * (ring[i]! - ring[j]!),
         );
       }
+      from = to;
     }
   }
-  return crossings.sort((a, b) => a - b);
+  // Nearly always two, for which `sort` costs more than finding them did.
+  if (crossings.length !== 2) return crossings.sort((a, b) => a - b);
+  return crossings[0]! > crossings[1]! ? crossings.reverse() : crossings;
 }
 
 function centroidOf(ring: Ring) {

@@ -198,7 +198,7 @@ it('reads all the real parcels', async context => {
   context.skip(!hasShared, NO_SHARED);
   const counts = [];
   for (const file of await listParcelFiles(OPEN_DATA)) {
-    const points = await all(readParcelPoints(file));
+    const points = (await all(readParcelPoints(file))).flat();
     expect(points.every(({pnu}) => pnu)).toBe(true);
     counts.push(points.length);
   }

@@ -16,5 +16,11 @@ export type ToLngLat = (x: number, y: number) => [number, number];
 /** A parcel in its file's own coordinates. Outer rings and holes are mixed. */
 export type Shape = {lot: Lot; rings: Ring[]; toLngLat: ToLngLat};
 
+/** How much of a file is read at a time. */
+export const CHUNK_BYTES = 2 ** 18;
+
+/** Readers hand over this many parcels at once, as an `await` costs more than one. */
+export const BATCH_SIZE = 128;
+
 /** The most that one parcel may take up in its file. */
 export const MAX_SHAPE_BYTES = 32 * 2 ** 20;

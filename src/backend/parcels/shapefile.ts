@@ -1,9 +1,14 @@
-import type {Readable} from 'node:stream';
-
 import {ByteQueue} from './byteQueue';
-import {openLotTable} from './dbf';
+import {type LotTable, openLotTable} from './dbf';
 import {projectionOf} from './projection';
-import {MAX_SHAPE_BYTES, type Ring, type Shape} from './shape';
+import {
+  BATCH_SIZE,
+  CHUNK_BYTES,
+  MAX_SHAPE_BYTES,
+  type Ring,
+  type Shape,
+  type ToLngLat,
+} from './shape';
 
 const FILE_CODE = 9994;
 const HEADER_BYTES = 100;
@@ -13,10 +18,10 @@ const POLYGON_TYPES = [5, 15, 25];
 const MAX_SIDECAR_BYTES = 65_536;
 
 /** One of the files that make up a shapefile. */
-export type Part = {name: string; size: number; open(): Promise<Readable>};
+export type Part = {name: string; size: number; open(): AsyncIterable<Buffer>};
 
 /** Reads every shapefile among `parts`, each by its own .prj and .cpg. */
-export async function* readShapefiles(parts: Part[]): AsyncIterable<Shape> {
+export async function* readShapefiles(parts: Part[]): AsyncIterable<Shape[]> {
   const shps = parts.filter(part => /\.shp$/i.test(part.name));
   if (shps.length === 0) throw new Error('it holds no .shp file');
   for (const shp of shps) {
@@ -34,41 +39,57 @@ export async function* readShapefiles(parts: Part[]): AsyncIterable<Shape> {
     const toLngLat = projectionOf(await sidecarText(prj));
     const codePage = cpg ? await sidecarText(cpg) : '';
 
-    const shapes = new ByteQueue(await shp.open(), shp.name);
-    const rows = new ByteQueue(await dbf.open(), dbf.name);
+    const shapes = new ByteQueue(shp.open(), shp.name);
+    const rows = new ByteQueue(dbf.open(), dbf.name);
     try {
-      let left = recordBytesIn(await shapes.take(HEADER_BYTES), shp.name);
       const table = await openLotTable(rows, codePage);
-      let count = 0;
-      for (; left > 0 && count < table.rows; count++) {
-        const head =
-          shapes.takeNow(RECORD_HEADER_BYTES) ??
-          (await shapes.take(RECORD_HEADER_BYTES));
-        const length = head.readUInt32BE(4) * 2;
-        if (length > MAX_SHAPE_BYTES) throw new Error(`${shp.name} is damaged`);
-        left -= RECORD_HEADER_BYTES + length;
-        const record = shapes.takeNow(length) ?? (await shapes.take(length));
-        const lot = table.lotOf(
-          rows.takeNow(table.rowBytes) ?? (await rows.take(table.rowBytes)),
-        );
-        const rings = ringsOf(record, shp.name);
-        if (lot && rings.length > 0) yield {lot, rings, toLngLat};
-      }
-      if (left > 0 || count < table.rows) {
-        throw new Error(`${shp.name} and its .dbf differ in length`);
-      }
+      yield* readRecords(shapes, rows, table, toLngLat);
+      await Promise.all([shapes.drain(), rows.drain()]);
     } finally {
-      shapes.close();
-      rows.close();
+      await Promise.all([shapes.close(), rows.close()]);
     }
   }
 }
 
+/** A .shp and its .dbf hold the same parcels in the same order. */
+async function* readRecords(
+  shapes: ByteQueue,
+  rows: ByteQueue,
+  table: LotTable,
+  toLngLat: ToLngLat,
+): AsyncIterable<Shape[]> {
+  const {name} = shapes;
+  let left = recordBytesIn(await shapes.take(HEADER_BYTES), name);
+  let batch: Shape[] = [];
+  let count = 0;
+  for (; left > 0 && count < table.rows; count++) {
+    const head =
+      shapes.takeNow(RECORD_HEADER_BYTES) ??
+      (await shapes.take(RECORD_HEADER_BYTES));
+    const length = head.readUInt32BE(4) * 2;
+    if (length > MAX_SHAPE_BYTES) throw new Error(`${name} is damaged`);
+    left -= RECORD_HEADER_BYTES + length;
+    const record = shapes.takeNow(length) ?? (await shapes.take(length));
+    const lot = table.lotOf(
+      rows.takeNow(table.rowBytes) ?? (await rows.take(table.rowBytes)),
+    );
+    const rings = ringsOf(record, name);
+    if (lot && rings.length > 0) batch.push({lot, rings, toLngLat});
+    if (batch.length < BATCH_SIZE && length < CHUNK_BYTES) continue;
+    yield batch;
+    batch = [];
+  }
+  if (left > 0 || count < table.rows) {
+    throw new Error(`${name} and its .dbf differ in length`);
+  }
+  yield batch;
+}
+
 async function sidecarText(part: Part): Promise<string> {
   if (part.size > MAX_SIDECAR_BYTES) throw new Error(`${part.name} is damaged`);
-  const bytes = new ByteQueue(await part.open(), part.name);
+  const bytes = new ByteQueue(part.open(), part.name);
   const text = String(await bytes.take(part.size));
-  bytes.close();
+  await bytes.drain();
   return text;
 }
 

@@ -50,10 +50,10 @@ it('syncs into projects that show all that the app can do', async () => {
   ).toEqual(new Set(readdirSync(join(dataDir, 'photos'))));
 
   const parcels = [];
-  for await (const point of readParcelPoints(
+  for await (const points of readParcelPoints(
     (await listParcelFiles(dataDir))[0],
   ))
-    parcels.push(point);
+    parcels.push(...points);
   const exact = projects
     .filter(isPlaced)
     .filter(({precision}) => precision === 'exact');

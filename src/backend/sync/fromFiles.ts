@@ -4,6 +4,7 @@ import {join} from 'node:path';
 
 import {messageOf, OperatorError} from '../errors';
 import type {Feed, Table} from '../feeds/feed';
+import {LITTER} from '../files/litter';
 import {MEGABYTE, namingFile, readBytes} from '../files/text';
 import {describeShortfall} from '../providers/answer';
 import {joinParts, type Source} from './part';
@@ -12,9 +13,6 @@ import {type Found, recognise} from './recognise';
 import type {Notes} from './report';
 
 export const MAX_FILE_BYTES = 100 * MEGABYTE;
-
-/** What operating systems and office programs leave in a folder. */
-const LITTER = /(^|[\\/])(\.|~\$|__MACOSX|Thumbs\.db$|desktop\.ini$)/i;
 
 type Saved = Found & {path: string};
 

@@ -1,4 +1,4 @@
-import {readParcelPoints} from '../../parcels';
+import {type ParcelPoint, readParcelPoints} from '../../parcels';
 import {type LotNumber, splitPnu} from '../address/lotNumber';
 import {parseRegion} from '../address/parseRegion';
 import {parseNumber} from '../address/parseSite';
@@ -12,16 +12,17 @@ export async function readCadastre(
 ): Promise<void> {
   // Neighbouring parcels share a dong, so each is looked up once.
   const areas = new Map<string, Area | undefined>();
-  for await (const parcel of readParcelPoints(file)) {
+  const add = (parcel: ParcelPoint) => {
     const {code = '', lot}: {code?: string; lot?: LotNumber} = parcel.pnu
       ? (splitPnu(parcel.pnu) ?? {})
       : {lot: parseNumber(parcel.label)?.number};
-    if (lot === undefined) continue;
+    if (lot === undefined) return;
     const dong = parcel.dong ?? '';
     const key = code || dong;
     if (!areas.has(key)) areas.set(key, areaOf(gazetteer, code, dong));
     areas.get(key)?.points.add(lot, parcel, true);
-  }
+  };
+  for await (const parcels of readParcelPoints(file)) parcels.forEach(add);
 }
 
 /** `dong` is empty, `후암동` or `경기도 김포시 양촌읍 유현리`. */
