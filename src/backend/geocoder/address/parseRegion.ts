@@ -44,7 +44,13 @@ const PREAMBLE =
 
 /** Takes the province, city and gu off the front, in any order and number. */
 export function parseRegion(text: string): Region {
-  const region: Region = {districts: [], outside: false, rest: ''};
+  const region: Region = {
+    sido: undefined,
+    districts: [],
+    gu: undefined,
+    outside: false,
+    rest: '',
+  };
   let rest = text.replace(PREAMBLE, '');
   for (;;) {
     const isUnclear =

@@ -39,28 +39,31 @@ const FILLER = /^(?:일원|일대|부근|인근|주변|관내|외|내|및)$/;
 const MAX_NAMES = 4;
 
 export function parseNumber(text: string): Partial<Site> | undefined {
-  const [whole, prefix, main, sub, ho] = NUMBER.exec(text) ?? [];
-  if (!whole || (!sub && !ho && COUNTER.test(text.slice(whole.length)))) {
-    return undefined;
-  }
+  const match = NUMBER.exec(text);
+  if (!match) return undefined;
+  const prefix = match[1];
+  const sub = match[3] ?? match[4];
+  if (!sub && COUNTER.test(text.slice(match[0].length))) return undefined;
   return {
-    number: toLotNumber(Number(main), Number(sub ?? ho ?? 0), prefix === '산'),
+    number: toLotNumber(Number(match[2]), Number(sub ?? 0), prefix === '산'),
     underground: prefix === '지하',
   };
 }
 
 export function parseSite(text: string): Site {
-  const site: Site = {town: TOWN.exec(text)?.[0], names: []};
-  let rest = text.slice(site.town?.length).replace(GLUED, ' $&').trimStart();
-  while (site.names.length < MAX_NAMES) {
-    const number = (site.town ?? site.names[0]) && parseNumber(rest);
-    if (number) return Object.assign(site, number);
+  const town = TOWN.exec(text)?.[0];
+  const names: string[] = [];
+  let rest = text.slice(town?.length).replace(GLUED, ' $&').trimStart();
+  let found: Partial<Site> | undefined;
+  while (names.length < MAX_NAMES) {
+    if (town || names.length > 0) found = parseNumber(rest);
+    if (found) break;
     const name = NAME.exec(rest)?.[0];
     if (!name || FILLER.test(name)) break;
-    site.names.push(name.replaceAll(' ', ''));
+    names.push(name.replaceAll(' ', ''));
     rest = rest.slice(name.length).replace(/^[ .]/, '');
   }
-  return site;
+  return {town, names, number: found?.number, underground: found?.underground};
 }
 
 export const looksLikeRoad = (name: string): boolean => /.[로길]$/.test(name);

@@ -1,4 +1,5 @@
 import {DISTRICTS, GYEONGGI, SEOUL, type Sido} from '../../../domain/districts';
+import {memoizeLast} from '../../../domain/memoizeLast';
 
 /** A district, with the gu inside it where a Gyeonggi city has them. */
 export type Sigungu = {district: string; gu: string};
@@ -60,8 +61,13 @@ export const CITY_OF_GU: ReadonlyMap<string, string> = new Map(
  */
 export function sigunguOfRow(sido: string, text: string): Sigungu | undefined {
   if (sido && !Object.hasOwn(PROVINCES, sido)) return undefined;
+  return parseSigungu(text);
+}
+
+/** Remembered, since a file's rows come in runs of one district. */
+const parseSigungu = memoizeLast((text: string): Sigungu | undefined => {
   const [, name = '', gu = ''] =
     /^(.{2,}?[시군]|.+구)(.+구)?$/.exec(text.replace(/\s/g, '')) ?? [];
   const district = DISTRICT_SPELLINGS.get(name);
   return district ? {district, gu} : undefined;
-}
+});

@@ -1,6 +1,6 @@
 import type {Point} from '../../../domain/geo';
-import {type LotNumber, mainOf, subOf} from '../address/lotNumber';
-import {type Fix, gapBetween, type Neighbours} from './neighbours';
+import {type LotNumber, subOf} from '../address/lotNumber';
+import {type Fix, fixAt, gapBetween, type Neighbours} from './neighbours';
 import {between, metresApart} from './plane';
 import type {NumberedPoint} from './pointTable';
 
@@ -13,8 +13,6 @@ const HEMMED_IN_M = 800;
 /** A lot with no close neighbour is likelier towards the middle of its dong. */
 const GAP_HALFWAY_TO_CENTRE = 600;
 const ROUNDS = 4;
-
-type Vote = Point & {weight: number};
 
 /**
  * A robust weighted centre of the lots numbered just below and above. The
@@ -34,43 +32,56 @@ export function estimateLot(
   const isHemmedIn = low && high && metresApart(low, high) <= HEMMED_IN_M;
   if (gap > (isHemmedIn ? MAX_HEMMED_GAP : MAX_GAP)) return undefined;
 
-  const votes = castVotes(number, neighbours, gap);
+  const row = neighbours.below.toReversed().concat(neighbours.above);
+  const weights = weighVotes(number, row, neighbours.below.length, gap);
   const reach = 330 * Math.sqrt(1 + gap);
-  let point = average(votes, () => 1);
-  // Numbering jumps across the dong now and then, so far votes fade out.
+  let point = average(row, weights);
   for (let round = 0; round < ROUNDS; round++) {
-    const from = point;
-    point = average(
-      votes,
-      at => 1 / (1 + (metresApart(at, from) / reach) ** 2),
-    );
+    point = average(row, weights, point, reach);
   }
   if (centre)
     point = between(point, centre, gap / (gap + GAP_HALFWAY_TO_CENTRE));
-  return {lat: point.lat, lng: point.lng, precision: 'nearby', gap};
+  return fixAt(point, 'nearby', gap);
 }
 
-function castVotes(
+/** `row` is in order of number, and its first `below` lots precede `number`. */
+function weighVotes(
   number: LotNumber,
-  {below, above}: Neighbours,
+  row: NumberedPoint[],
+  below: number,
   gap: number,
-): Vote[] {
-  const row = below.toReversed().concat(above);
+): number[] {
   const fading = 1.8 + 0.45 * Math.log1p(gap);
-  return row.map((lot, at) => {
-    const rank = at < below.length ? below.length - at : at - below.length + 1;
+  const weights: number[] = [];
+  let before = Infinity;
+  for (let at = 0; at < row.length; at++) {
+    const lot = row[at]!;
+    const rank = at < below ? below - at : at - below + 1;
+    const after =
+      at + 1 < row.length ? metresApart(lot, row[at + 1]!) : Infinity;
     // A lot far from those on both sides of it is a poor guide.
-    const isolation = Math.min(
-      row[at - 1] ? metresApart(lot, row[at - 1]!) : Infinity,
-      row[at + 1] ? metresApart(lot, row[at + 1]!) : Infinity,
-      2000,
-    );
-    const weight =
+    const isolation = Math.min(before, after, 2000);
+    weights.push(
       kinship(number, lot.number, row) /
-      (rank ** fading * (20 + isolation) ** 0.3);
-    return {lat: lot.lat, lng: lot.lng, weight};
-  });
+        (rank ** fading * (20 + isolation) ** 0.3),
+    );
+    before = after;
+  }
+  return weights;
 }
+
+/** `whole ** exponent`, remembered: a power costs more than the rest of a vote. */
+function powersOf(exponent: number): (whole: number) => number {
+  const known = new Float64Array(10_001);
+  return whole => (known[whole] ||= whole ** exponent);
+}
+
+const [bySubGap, byMainGap, byOwnSub, byOtherSub] = [
+  powersOf(0.6),
+  powersOf(0.75),
+  powersOf(0.4),
+  powersOf(0.1),
+];
 
 /** Sub-lots are cut from their main lot; main lots follow one another. */
 function kinship(
@@ -79,21 +90,30 @@ function kinship(
   row: NumberedPoint[],
 ): number {
   const gap = gapBetween(number, other);
-  if (gap === 0) return 3 / Math.abs(number - other) ** 0.6;
-  const pieces = row.filter(lot => mainOf(lot.number) === mainOf(other)).length;
+  if (gap === 0) return 3 / bySubGap(Math.abs(number - other));
+  let pieces = 0;
+  for (const lot of row) if (gapBetween(lot.number, other) === 0) pieces++;
   // A high sub number marks a large main lot, which reaches far from the next.
-  const sprawl = (1 + subOf(number)) ** 0.4 * (1 + subOf(other)) ** 0.1;
-  return 1 / (gap ** 0.75 * Math.sqrt(pieces) * sprawl);
+  const sprawl = byOwnSub(1 + subOf(number)) * byOtherSub(1 + subOf(other));
+  return 1 / (byMainGap(gap) * Math.sqrt(pieces) * sprawl);
 }
 
-function average(votes: Vote[], trust: (vote: Vote) => number): Point {
+/** Numbering jumps across the dong now and then, so votes far `from` fade out. */
+function average(
+  row: Point[],
+  weights: number[],
+  from?: Point,
+  reach = 1,
+): Point {
   let lat = 0;
   let lng = 0;
   let total = 0;
-  for (const vote of votes) {
-    const weight = vote.weight * trust(vote);
-    lat += vote.lat * weight;
-    lng += vote.lng * weight;
+  for (let at = 0; at < row.length; at++) {
+    const lot = row[at]!;
+    const away = from ? metresApart(lot, from) / reach : 0;
+    const weight = weights[at]! / (1 + away * away);
+    lat += lot.lat * weight;
+    lng += lot.lng * weight;
     total += weight;
   }
   return {lat: lat / total, lng: lng / total};

@@ -2,6 +2,7 @@ import {type LotNumber, mainOf} from '../address/lotNumber';
 import {
   findFix,
   type Fix,
+  fixAt,
   gapBetween,
   type Method,
   type Neighbours,
@@ -39,8 +40,12 @@ function canShareRoad(a: NumberedPoint, b: NumberedPoint): boolean {
 }
 
 /** Too far from most of its neighbours for their numbers. */
-function isOffRoad({points}: Buildings, building: NumberedPoint): boolean {
-  const {below, above} = neighboursOf(points, building.number);
+function isOffRoad(
+  {points}: Buildings,
+  building: NumberedPoint,
+  index: number,
+): boolean {
+  const {below, above} = neighboursOf(points, building.number, index);
   const all = [...below, ...above];
   const against = all.filter(other => !canShareRoad(building, other)).length;
   // The building has a vote too, so of two that disagree neither is believed.
@@ -59,9 +64,8 @@ function interpolate(
   if (low && high && down + up <= MAX_SPAN && canShareRoad(low, high)) {
     const span = mainOf(high.number) - mainOf(low.number);
     const point = between(low, high, span === 0 ? 0.5 : down / span);
-    return {...point, precision: 'nearby', gap};
+    return fixAt(point, 'nearby', gap);
   }
   if (gap > MAX_BUILDING_GAP) return undefined;
-  const {lat, lng} = (down <= up ? low : high)!;
-  return {lat, lng, precision: 'nearby', gap};
+  return fixAt((down <= up ? low : high)!, 'nearby', gap);
 }

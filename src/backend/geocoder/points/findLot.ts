@@ -32,10 +32,10 @@ export function findLot(lots: Lots, number: LotNumber): Fix | undefined {
 }
 
 /** Outside its dong, or far from neighbours that agree with each other. */
-function isStray(lots: Lots, lot: NumberedPoint): boolean {
+function isStray(lots: Lots, lot: NumberedPoint, index: number): boolean {
   const {points, shape = lots.border} = lots;
   if (shape && !shape.reaches(lot, BORDER_SLACK_M)) return true;
-  const {below, above} = neighboursOf(points, lot.number);
+  const {below, above} = neighboursOf(points, lot.number, index);
   let away = Infinity;
   for (const other of below) away = Math.min(away, metresApart(lot, other));
   for (const other of above) away = Math.min(away, metresApart(lot, other));

@@ -13,8 +13,17 @@ export type Fix = Point & {
   precision: 'exact' | 'nearby';
   /** How many main numbers away the closest known point is. */
   gap: number;
-  surveyed?: boolean;
+  surveyed: boolean;
 };
+
+export function fixAt(
+  {lat, lng}: Point,
+  precision: Fix['precision'],
+  gap: number,
+  surveyed = false,
+): Fix {
+  return {lat, lng, precision, gap, surveyed};
+}
 
 const PER_SIDE = 4;
 
@@ -23,7 +32,7 @@ export const gapBetween = (a: LotNumber, b: LotNumber): number =>
 
 /** How one kind of table is screened and bridged. */
 export type Method<Place> = {
-  isDoubtful(place: Place, point: NumberedPoint): boolean;
+  isDoubtful(place: Place, point: NumberedPoint, index: number): boolean;
   estimate(
     place: Place,
     number: LotNumber,
@@ -31,57 +40,48 @@ export type Method<Place> = {
   ): Fix | undefined;
 };
 
-type Numbered = {points: PointTable};
-type Judge = {accepts(point: NumberedPoint): boolean};
+/** Whether the point at an index is to be believed. */
+type Judge = (point: NumberedPoint, index: number) => boolean;
 
-/** A point is judged once, and only when an address comes near it. */
-class Verdicts<Place> implements Judge {
-  private readonly known = new Map<LotNumber, boolean>();
-
-  constructor(
-    private readonly place: Place,
-    private readonly method: Method<Place>,
-  ) {}
-
-  accepts(point: NumberedPoint): boolean {
-    if (point.surveyed) return true;
-    let verdict = this.known.get(point.number);
-    if (verdict === undefined) {
-      verdict = !this.method.isDoubtful(this.place, point);
-      this.known.set(point.number, verdict);
-    }
-    return verdict;
-  }
-}
-
-const judges = new WeakMap<PointTable, Judge>();
+const SOUND = 1;
+const DOUBTFUL = 2;
 
 /** The number's own point if it is sound, else one from sound neighbours. */
-export function findFix<Place extends Numbered>(
+export function findFix<Place extends {points: PointTable}>(
   place: Place,
   number: LotNumber,
   method: Method<Place>,
 ): Fix | undefined {
   const {points} = place;
-  let judge = judges.get(points);
-  if (!judge) judges.set(points, (judge = new Verdicts(place, method)));
-  const own = points.find(number);
-  if (own && judge.accepts(own)) {
-    const {lat, lng, surveyed} = own;
-    return {lat, lng, surveyed, precision: 'exact', gap: 0};
+  // A point is judged once, and only when an address comes near it.
+  const isSound: Judge = (point, index) =>
+    point.surveyed ||
+    (points.marks[index] ||= method.isDoubtful(place, point, index)
+      ? DOUBTFUL
+      : SOUND) === SOUND;
+
+  const index = points.search(number);
+  const own = points.at(index);
+  if (own?.number === number && isSound(own, index)) {
+    return fixAt(own, 'exact', 0, own.surveyed);
   }
-  return method.estimate(place, number, neighboursOf(points, number, judge));
+  return method.estimate(
+    place,
+    number,
+    neighboursOf(points, number, index, isSound),
+  );
 }
 
+/** `index` is where the number is in the table, or where it would be. */
 export function neighboursOf(
   table: PointTable,
   number: LotNumber,
-  judge?: Judge,
+  index: number,
+  isSound?: Judge,
 ): Neighbours {
-  const start = table.search(number);
   return {
-    below: walk(table, number, start - 1, -1, judge),
-    above: walk(table, number, start, 1, judge),
+    below: walk(table, number, index - 1, -1, isSound),
+    above: walk(table, number, index, 1, isSound),
   };
 }
 
@@ -90,7 +90,7 @@ function walk(
   number: LotNumber,
   from: number,
   step: number,
-  judge?: Judge,
+  isSound?: Judge,
 ): NumberedPoint[] {
   const side: NumberedPoint[] = [];
   for (let index = from; side.length < PER_SIDE; index += step) {
@@ -98,7 +98,7 @@ function walk(
     // 산 lots are numbered apart from the others.
     if (!point || isMountain(point.number) !== isMountain(number)) break;
     if (point.number === number || table.repeats(index)) continue;
-    if (!judge || judge.accepts(point)) side.push(point);
+    if (!isSound || isSound(point, index)) side.push(point);
   }
   return side;
 }

@@ -23,10 +23,16 @@ export class PointTable {
   private pending?: (() => void)[];
   private sorted = true;
   private centre?: Point;
+  private marked?: Uint8Array;
 
   get size(): number {
     this.ordered();
     return this.count;
+  }
+
+  /** A byte for each point, 0 at first, for a reader's verdicts. Add no more after. */
+  get marks(): Uint8Array {
+    return (this.marked ??= new Uint8Array(this.size));
   }
 
   /** `fill` adds its points when the table is first read. */
@@ -108,11 +114,17 @@ export class PointTable {
   }
 
   private ordered(): Int32Array {
-    if (this.pending) {
-      for (const fill of this.pending) fill();
-      this.pending = undefined;
-    }
-    if (this.sorted) return this.cells;
+    if (this.pending) this.fill(this.pending);
+    if (!this.sorted) this.sort();
+    return this.cells;
+  }
+
+  private fill(pending: (() => void)[]): void {
+    this.pending = undefined;
+    for (const fill of pending) fill();
+  }
+
+  private sort(): void {
     const {cells} = this;
     const order = Array.from({length: this.count}, (_, row) => row * FIELDS);
     order.sort((a, b) => cells[a]! - cells[b]!);
@@ -121,6 +133,5 @@ export class PointTable {
       this.cells[at] = cells[order[Math.floor(at / FIELDS)]! + (at % FIELDS)]!;
     }
     this.sorted = true;
-    return this.cells;
   }
 }

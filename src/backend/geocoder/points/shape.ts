@@ -33,8 +33,12 @@ export class Shape {
 
   contains(point: Point): boolean {
     if (!withinBounds(point, this.bounds)) return false;
-    const crossings = crossingsAt(this.rings, point.lat);
-    return crossings.findIndex(lng => lng > point.lng) % 2 === 1;
+    const {lat, lng} = point;
+    let inside = false;
+    for (const crossing of crossingsAt(this.rings, lat)) {
+      if (crossing <= lng) inside = !inside;
+    }
+    return inside;
   }
 
   private closestOnEdge(point: Point): Point {
@@ -65,6 +69,7 @@ export class Shape {
 
   /** True inside, and up to `metres` outside. */
   reaches(point: Point, metres: number): boolean {
+    if (this.contains(point)) return true;
     const [west, south, east, north] = this.bounds;
     const boxed = {
       lat: Math.min(north, Math.max(south, point.lat)),
@@ -72,8 +77,7 @@ export class Shape {
     };
     return (
       metresApart(point, boxed) <= metres &&
-      (this.contains(point) ||
-        metresApart(point, this.closestOnEdge(point)) <= metres)
+      metresApart(point, this.closestOnEdge(point)) <= metres
     );
   }
 

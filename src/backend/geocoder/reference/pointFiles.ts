@@ -1,7 +1,7 @@
 import {type Point, REGION_BOUNDS, withinBounds} from '../../../domain/geo';
 import {numberReader} from '../../files/numbers';
 import {readTable} from '../../files/table';
-import {namingFile, readText} from '../../files/text';
+import {namingFile, readBytes} from '../../files/text';
 import {toLotNumber} from '../address/lotNumber';
 import {type Sigungu, sigunguOfRow} from '../address/sigungu';
 import type {Gazetteer} from '../places/gazetteer';
@@ -56,12 +56,14 @@ export function readRoadPoints(
 
 async function readPoints(path: string, layout: Layout): Promise<void> {
   const headings = Object.values(layout.columns).flat();
-  const runs = findRuns(await readText(path), headings);
+  const bytes = await readBytes(path);
+  const runs = findRuns(bytes, headings);
   if (!runs) return readAnyLayout(path, layout);
-  for (const {sido, sigungu, name, lines} of runs) {
-    const owner = sigunguOfRow(sido, sigungu);
-    const table = owner && layout.tableOf(owner, name);
-    table?.addLater(() => eachRow(lines, addPoint.bind(null, table)));
+  for (const run of runs) {
+    const cells = run.place.split(',');
+    const owner = sigunguOfRow(cells[0]!, cells[1]!);
+    const table = owner && layout.tableOf(owner, cells[2]!);
+    table?.addLater(() => eachRow(bytes, run, addPoint.bind(null, table)));
   }
 }
 

@@ -1,31 +1,39 @@
 import type {Point} from '../../../domain/geo';
+import {decodeText} from '../../files/text';
 
 /** Consecutive rows of one dong or road. */
 export type Run = {
-  sido: string;
-  sigungu: string;
-  name: string;
-  /** The rows' lines, for `eachRow`. */
-  lines: string;
+  /** Its rows' first three cells: `경기도,수원시 팔달구,매산로`. */
+  place: string;
+  placeBytes: number;
+  /** Its rows have a 산 flag before their numbers. */
+  flagged: boolean;
+  /** Where its rows lie in the file. */
+  start: number;
+  end: number;
 };
 
-const NAME = '([가-힣][가-힣\\d· .]*)';
+const DECIMALS = '(?:\\.\\d{1,30})?';
+const PLACE = /^(?:[가-힣][가-힣\d· .]*(?:,|$)){3}$/;
 
 /**
- * Finds where each place's rows lie in a point file, without splitting them. A
- * sync needs a few hundred of 25,000 places, and splitting every row would take
- * longer than the rest of it together.
+ * Finds where each place's rows lie in a point file, and decodes only the
+ * places' names. A sync needs a few hundred of 25,000 places, and splitting
+ * every row would take longer than the rest of it together.
  *
  * Undefined unless every row is in the documented layout, so that reading one
  * later cannot fail.
  */
-export function findRuns(text: string, headings: string[]): Run[] | undefined {
-  const header = new RegExp(`^${headings.join(',')}\\r?\\n`).exec(text);
+export function findRuns(bytes: Buffer, headings: string[]): Run[] | undefined {
+  const text = bytes.toString('latin1');
+  const header = new RegExp(
+    `^(?:\xef\xbb\xbf)?${headings.join(',')}\\r?\\n`,
+  ).exec(text);
   if (!header) return undefined;
-  const flag = headings.includes('mountain') ? '[01],' : '';
-  const numbers = `${flag}\\d+,\\d+,3\\d(?:\\.\\d+)?,12\\d(?:\\.\\d+)?\\r?\\n`;
+  const flagged = headings.includes('mountain');
+  const numbers = `,${flagged ? '[01],' : ''}\\d+,\\d+,3\\d${DECIMALS},12\\d${DECIMALS}\\r?\\n`;
   const run = new RegExp(
-    `(${NAME},${NAME},${NAME},)${numbers}(?:\\1${numbers}){0,999}`,
+    `([^,\\n]+,[^,\\n]+,[^,\\n]+)${numbers}(?:\\1${numbers}){0,999}`,
     'y',
   );
 
@@ -33,19 +41,47 @@ export function findRuns(text: string, headings: string[]): Run[] | undefined {
   for (run.lastIndex = header[0].length; run.lastIndex < text.length;) {
     const match = run.exec(text);
     if (!match) return undefined;
-    const [lines, , sido = '', sigungu = '', name = ''] = match;
-    runs.push({sido, sigungu, name, lines});
+    const place = match[1]!;
+    runs.push({
+      place,
+      placeBytes: place.length,
+      flagged,
+      start: match.index,
+      end: run.lastIndex,
+    });
   }
-  return runs;
+  const places = decodeText(
+    Buffer.from(runs.map(({place}) => place).join('\n'), 'latin1'),
+  ).split('\n');
+  runs.forEach((each, at) => (each.place = places[at] ?? ''));
+  return runs.every(({place}) => PLACE.test(place)) ? runs : undefined;
 }
 
-const ROW = /,(?:([01]),)?(\d+),(\d+),([\d.]+),([\d.]+)\r?\n/g;
+const DOT = 0x2e;
+const ZERO = 0x30;
+const CARRIAGE_RETURN = 0x0d;
 
+/** Reads a run's numbers from its bytes, which `findRuns` has checked. */
 export function eachRow(
-  lines: string,
+  bytes: Buffer,
+  {start, end, placeBytes, flagged}: Run,
   visit: (main: number, sub: number, mountain: boolean, point: Point) => void,
 ): void {
-  for (let row; (row = ROW.exec(lines));) {
-    visit(+row[2]!, +row[3]!, row[1] === '1', {lat: +row[4]!, lng: +row[5]!});
+  let at = start;
+  function next(): number {
+    let digits = 0;
+    let scale = 0;
+    // Commas and line ends sort below the dot.
+    for (let byte; (byte = bytes[at++]!) >= DOT;) {
+      scale = byte === DOT ? 1 : scale * 10;
+      if (byte !== DOT) digits = digits * 10 + byte - ZERO;
+    }
+    return digits / (scale || 1);
+  }
+  while (at < end) {
+    at += placeBytes + 1;
+    const mountain = flagged && next() === 1;
+    visit(next(), next(), mountain, {lat: next(), lng: next()});
+    if (bytes[at - 1] === CARRIAGE_RETURN) at++;
   }
 }
