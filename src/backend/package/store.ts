@@ -41,8 +41,8 @@ export async function store(
     return version;
   }
 
-  await mkdir(storeDir(outDir), {recursive: true});
   const encoded = compressed ? await encode(json) : null;
+  await mkdir(storeDir(outDir), {recursive: true});
   await Promise.all(
     encodings.map(encoding =>
       writeFileAtomic(path + SUFFIXES[encoding], encoded?.[encoding] ?? json),

@@ -26,12 +26,17 @@ export type Changes = {
   photosDir?: string;
 };
 
+type PublicName = Dataset | 'outlines';
+type StorePublic = (name: PublicName, value: object) => Promise<string>;
+
 export type DataPackage = {
   /** The last good datasets, as they stood when the package was opened. */
   manifest: ManifestEntry[];
   readDataset(dataset: Dataset): Promise<Project[] | null>;
   /** Undefined if never stored. A damaged file throws, so ids aren't lost. */
   readState(name: string): Promise<unknown>;
+  /** Starts compressing the very value that `publish` will be given. */
+  prepare(name: PublicName, value: object): void;
   /** Publishes all of `changes` or none. Call it once. */
   publish(changes: Changes): Promise<ManifestEntry[]>;
 };
@@ -44,7 +49,7 @@ export function updatePackage<T>(
   {outDir, kind, log}: PackageOptions,
   job: (dataPackage: DataPackage) => Promise<T>,
 ): Promise<T> {
-  return withLock({outDir, name: 'release', log}, () => {
+  return withLock({outDir, name: 'release', log}, async () => {
     const found = readRelease(outDir) ?? emptyRelease(kind);
     const replacing = found.kind !== kind;
     if (replacing && found.kind === 'real' && holdsData(found)) {
@@ -52,7 +57,11 @@ export function updatePackage<T>(
     }
     const base = replacing ? emptyRelease(kind, found.serial) : found;
 
-    return job({
+    const prepared = new Map<PublicName, Promise<string>>();
+    const storePublic: StorePublic = (name, value) =>
+      prepared.get(name) ?? store(outDir, name, value, {compressed: true});
+
+    const dataPackage: DataPackage = {
       manifest: manifestOf(base),
       async readDataset(dataset) {
         const version = base.datasets[dataset]?.version;
@@ -63,8 +72,14 @@ export function updatePackage<T>(
         const version = base.state[name];
         return version && readStored(outDir, stateName(name), version);
       },
+      prepare(name, value) {
+        const version = storePublic(name, value);
+        prepared.set(name, version);
+        // `publish` throws the failure.
+        version.catch(() => {});
+      },
       async publish(changes) {
-        const next = await storeChanges(outDir, base, changes);
+        const next = await storeChanges(outDir, base, changes, storePublic);
         if (replacing) {
           if (!holdsData(next)) return [];
           await rm(publicPath(outDir), {recursive: true, force: true});
@@ -78,7 +93,13 @@ export function updatePackage<T>(
         }
         return manifestOf(await commit(outDir, next));
       },
-    });
+    };
+    try {
+      return await job(dataPackage);
+    } finally {
+      // Nothing may be written once the lock is given up.
+      await Promise.allSettled(prepared.values());
+    }
   });
 }
 
@@ -90,10 +111,10 @@ async function storeChanges(
   outDir: string,
   base: Release,
   {datasets = {}, failures = {}, outlines, state = {}}: Changes,
+  storePublic: StorePublic,
 ): Promise<Release> {
   const next = structuredClone(base);
   const now = new Date().toISOString();
-  const compressed = {compressed: true};
 
   const storeDataset = async (dataset: Dataset) => {
     const projects = datasets[dataset];
@@ -103,12 +124,12 @@ async function storeChanges(
     const lastSuccess = projects ? now : before;
     next.health[dataset] = {lastAttempt: now, lastSuccess, error};
     if (!projects) return;
-    const version = await store(outDir, dataset, projects, compressed);
+    const version = await storePublic(dataset, projects);
     next.datasets[dataset] = {version, count: projects.length};
   };
   const storeOutlines = async () => {
     if (!outlines) return;
-    next.outlines = await store(outDir, 'outlines', outlines, compressed);
+    next.outlines = await storePublic('outlines', outlines);
   };
   const storeState = async ([name, value]: [string, unknown]) => {
     if (value === undefined) return;

@@ -3,10 +3,9 @@ import limit from 'p-limit';
 
 import {type Answer, describeShortfall} from './answer';
 import type {Connection} from './connection';
-import {PAGE_SIZE, type PageRequest} from './provider';
+import {CALLS_AT_ONCE, PAGE_SIZE, type PageRequest} from './provider';
 import {requestPage} from './request';
 
-export const CALLS_AT_ONCE = 4;
 const MAX_ROWS = 200_000;
 const MAX_FILTERED_ROWS = 5000;
 

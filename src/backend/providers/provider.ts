@@ -19,6 +19,8 @@ export type Provider = {
 /** The most that either provider gives in one call. */
 export const PAGE_SIZE = 1000;
 
+export const CALLS_AT_ONCE = 4;
+
 export const SEOUL_PORTAL: Provider = {
   keyVariable: 'SEOUL_API_KEY',
   urlVariable: 'SEOUL_API_URL',

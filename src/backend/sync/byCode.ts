@@ -1,7 +1,7 @@
 import {DAY_MS} from '../../domain/dates';
 import {messageOf} from '../errors';
 import {startProgress} from '../progress';
-import {CALLS_AT_ONCE} from '../providers/paging';
+import {CALLS_AT_ONCE} from '../providers/provider';
 import type {Notes} from './report';
 
 export const REUSE_DAYS = 7;

@@ -26,6 +26,7 @@ async function syncInto(dataPackage: DataPackage, options: SyncOptions) {
   const {dataDir, env, acceptShrink = false} = options;
   const registry = parseRegistry(await dataPackage.readState('ids'));
   const aids = await loadAids(dataDir);
+  if (aids.outlines) dataPackage.prepare('outlines', aids.outlines);
   const changes = {
     datasets: {},
     failures: {},
@@ -43,7 +44,9 @@ async function syncInto(dataPackage: DataPackage, options: SyncOptions) {
           ...{dataDir, env, acceptShrink, aids, registry, last, notes},
           lastCount: kept ?? 0,
         });
-        changes.datasets[dataset] = entries.map(entry => entry.project);
+        const projects = entries.map(entry => entry.project);
+        dataPackage.prepare(dataset, projects);
+        changes.datasets[dataset] = projects;
         changes.state[dataset] = memory;
         changes.failures[dataset] = notes.problems[0];
         return {dataset, notes, entries};

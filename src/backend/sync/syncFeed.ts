@@ -8,7 +8,6 @@ import type {Aids} from './aids';
 import {assemble} from './assemble';
 import {correctAddresses} from './corrections';
 import {newestDate} from './editions';
-import {apiSource} from './fromApi';
 import {fileSource} from './fromFiles';
 import {emptyMemory, type Memory} from './memory';
 import type {Source} from './part';
@@ -31,7 +30,10 @@ export type FeedJob = {
 
 async function openSource(feed: Feed, job: FeedJob): Promise<Source> {
   const connection = connect(feed.provider, job.env);
-  if (connection) return apiSource(connection, job.notes);
+  if (connection) {
+    const {apiSource} = await import('./fromApi');
+    return apiSource(connection, job.notes);
+  }
   if (job.dataDir) {
     return fileSource(
       join(job.dataDir, 'feeds', feed.dataset),
