@@ -1,9 +1,9 @@
-import {build} from 'esbuild';
 import {readdirSync, readFileSync, writeFileSync} from 'node:fs';
 import {join, resolve} from 'node:path';
 
 import {encode, SUFFIXES} from '../src/backend/package/encodings';
 import {prune} from '../src/backend/package/store';
+import {buildBundle} from './buildBundle';
 import {buildIfChanged} from './buildIfChanged';
 import {ROOT, runStep} from './ensureInstalled.js';
 
@@ -17,23 +17,10 @@ const WEB = 'dist/web';
 const COMPRESSIBLE = /\.(html|m?js|css|json|svg|ttf|ico)$/;
 
 async function buildCli(): Promise<void> {
-  const {metafile} = await build({
-    absWorkingDir: ROOT,
-    entryPoints: ['src/backend/cli.ts'],
-    outdir: 'dist',
-    bundle: true,
-    // A command loads only the chunks, and so the libraries, that it uses.
-    splitting: true,
-    packages: 'external',
-    platform: 'node',
-    target: 'node20',
-    format: 'esm',
-    charset: 'utf8',
-    metafile: true,
-  });
-  const wanted = [WEB, ...Object.keys(metafile.outputs)].map(path =>
-    resolve(path),
-  );
+  const wanted = [
+    resolve(WEB),
+    ...(await buildBundle('src/backend/cli.ts', 'dist')),
+  ];
   await prune(resolve('dist'), path => wanted.includes(path));
 }
 
