@@ -87,6 +87,8 @@ export type Feed = {
   tables: Table<unknown>[];
   /** `date` is the data's date, where the provider gives one. */
   load(tables: Tables): Promise<{drafts: Draft[]; date?: string}>;
+  /** Known words that mean no stage or status, and so are not reported. */
+  wordsWithoutStatus?: string[];
   /** A project's own official page. Without it, the dataset's page is used. */
   pageOf?(code: string): string;
 };

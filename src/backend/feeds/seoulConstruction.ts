@@ -1,7 +1,8 @@
 import {koreanDay} from '../../domain/dates';
 import {SEOUL} from '../../domain/districts';
-import {type Bounds, type Point, withinBounds} from '../../domain/geo';
+import type {Point} from '../../domain/geo';
 import type {Status} from '../../domain/stage';
+import {isInKorea} from '../korea';
 import {SEOUL_PORTAL} from '../providers/provider';
 import type {Cells} from './cells';
 import {defineTable, draft, type Feed} from './feed';
@@ -9,10 +10,12 @@ import {compareText, squash} from './text';
 import {districtOf} from './zones';
 
 const MAX_PHOTOS = 20;
-const KOREA: Bounds = [124, 33, 132, 39];
+
+/** A suspended work has no status, and shows this word. */
+const SUSPENDED = '중지';
 
 /** The two sources number their statuses in opposite ways. */
-const DOWNLOAD_FLAGS = ['진행', '종료', '예정', '중지'];
+const DOWNLOAD_FLAGS = ['진행', '종료', '예정', SUSPENDED];
 const API_FLAGS = ['준공', '진행'];
 
 const STATUSES: [RegExp, Status][] = [
@@ -37,7 +40,7 @@ function readPoint(cells: Cells<'lat' | 'lng'>): Point | null {
   const [lat, lng] = [cells.number('lat', 180), cells.number('lng', 180)];
   if (lat === null || lng === null) return null;
   const point = lat < lng ? {lat, lng} : {lat: lng, lng: lat};
-  return withinBounds(point, KOREA) ? point : cells.reject('lat', 'in Korea');
+  return isInKorea(point) ? point : cells.reject('lat', 'in Korea');
 }
 
 function flagWord(flag: string, words: string[]): string {
@@ -158,6 +161,7 @@ export const seoulConstruction: Feed = {
   sido: SEOUL,
   provider: SEOUL_PORTAL,
   tables: [LIST, PROGRESS, PHOTOS],
+  wordsWithoutStatus: [SUSPENDED],
   pageOf: code =>
     `https://cis.seoul.go.kr/TotalAlimi_new/PopInfo.action?cmd=info1&pjt_cd=${code}`,
   async load(tables) {

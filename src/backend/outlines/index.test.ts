@@ -66,7 +66,8 @@ test('no file gives no outlines', async () => {
 
 test.for([
   ['{"features": [', /sigungu\.geojson/],
-  [[square({name: 'x'}, 127)], /no feature names a district/],
+  [[square({name: 'x'}, 127)], /feature 1 has no "sigungu"/],
+  [[square({sigungu: '해운대구'}, 129)], /no feature names a district/],
   [[square({sigungu: '중구'}, 198_000)], /WGS84/],
 ])('a bad file is named, with its fault (%#)', async ([content, message]) => {
   await expect(outlinesOf(content)).rejects.toThrow(message);

@@ -1,10 +1,9 @@
 import {existsSync} from 'node:fs';
 import {join} from 'node:path';
-import * as v from 'valibot';
 
 import type {Outlines} from '../../domain/outlines';
-import {namingFile, readText} from '../files/text';
-import {BoundariesSchema} from './boundaries';
+import {namingFile} from '../files/text';
+import {readBoundaries} from '../geocoder/reference/boundaryFile';
 import {mergeDistricts} from './merge';
 
 /** Null when the data folder has no `reference/sigungu.geojson`. */
@@ -12,14 +11,9 @@ export async function buildOutlines(dataDir: string): Promise<Outlines | null> {
   const path = join(dataDir, 'reference', 'sigungu.geojson');
   if (!existsSync(path)) return null;
 
-  return namingFile(path, async () => {
-    const json: unknown = JSON.parse(await readText(path));
-    const result = v.safeParse(BoundariesSchema, json, {abortEarly: true});
-    if (!result.success) {
-      const [issue] = result.issues;
-      throw new Error(`${v.getDotPath(issue) ?? 'GeoJSON'}: ${issue.message}`);
-    }
-    const outlines = mergeDistricts(result.output.features);
+  const boundaries = await readBoundaries(path);
+  return namingFile(path, () => {
+    const outlines = mergeDistricts(boundaries);
     if (outlines.features.length === 0) {
       throw new Error('no feature names a district of Seoul or Gyeonggi');
     }

@@ -2,11 +2,12 @@ import type {Position} from 'geojson';
 import polylabel from 'polylabel';
 import {merge} from 'topojson-client';
 import {topology} from 'topojson-server';
-import type {MultiPolygon, Polygon} from 'topojson-specification';
+import type {MultiPolygon} from 'topojson-specification';
 
 import {DISTRICTS} from '../../domain/districts';
 import type {Outlines} from '../../domain/outlines';
-import {type Boundary, districtOf} from './boundaries';
+import {polygonsOf} from '../files/geometry';
+import type {Boundary} from '../geocoder/reference/boundaryFile';
 
 type Pair = [number, number];
 type Ring = Pair[];
@@ -17,9 +18,8 @@ const LABEL_TOLERANCE_DEGREES = 1e-3;
 
 /** One outline per district, without the borders between a city's gu. */
 export function mergeDistricts(boundaries: Boundary[]): Outlines {
-  const districts = boundaries.map(districtOf);
   const features = DISTRICTS.flatMap(({name}): Outlines['features'] => {
-    const parts = boundaries.filter((_, index) => districts[index] === name);
+    const parts = boundaries.filter(({district}) => district === name);
     const coordinates = dissolve(parts).flatMap(roundPolygon);
     const label = labelPoint(coordinates);
     if (!label) return [];
@@ -35,11 +35,10 @@ export function mergeDistricts(boundaries: Boundary[]): Outlines {
 }
 
 function dissolve(parts: Boundary[]): Position[][][] {
-  const joined = topology(
-    Object.fromEntries(parts.map(({geometry}, index) => [index, geometry])),
-  );
-  const shapes = Object.values(joined.objects) as (Polygon | MultiPolygon)[];
-  return merge(joined, shapes).coordinates;
+  const coordinates = parts.flatMap(({geometry}) => polygonsOf(geometry));
+  const all = {type: 'MultiPolygon', coordinates} as const;
+  const joined = topology({all});
+  return merge(joined, [joined.objects.all as MultiPolygon]).coordinates;
 }
 
 function round([lng = 0, lat = 0]: Position): Pair {

@@ -1,6 +1,7 @@
-import type {Feature, Geometry, Position} from 'geojson';
+import type {Feature} from 'geojson';
 import {createReadStream} from 'node:fs';
 
+import {ringsOf} from '../files/geometry';
 import {findLotFields, makeLot} from './lot';
 import {alreadyLngLat, EPSG, projectionOf} from './projection';
 import {
@@ -22,9 +23,7 @@ export async function* readGeoJson(file: string): AsyncIterable<Shape[]> {
       const member: Feature | NamedCrs = JSON.parse(text);
       if (member.type === 'name') toLngLat = projectionNamed(member);
       if (!('geometry' in member)) continue;
-      const rings = ringsOf(member.geometry)
-        .filter(ring => ring.length >= 3)
-        .map(flatten);
+      const rings = ringsOf(member.geometry);
       if (rings.length > 0) batch.push({lot: lotOf(member), rings, toLngLat});
     }
     yield batch;
@@ -52,32 +51,6 @@ function projectionNamed(crs: NamedCrs): ToLngLat {
   const definition = EPSG[/\d+$/.exec(name)?.[0] ?? ''];
   if (!definition) throw new Error(`it uses ${name}; save it as EPSG:4326`);
   return projectionOf(definition);
-}
-
-function ringsOf(geometry: Geometry | null): Position[][] {
-  switch (geometry?.type) {
-    case 'Polygon':
-      return geometry.coordinates;
-    case 'MultiPolygon':
-      return geometry.coordinates.flat();
-    case 'GeometryCollection':
-      return geometry.geometries.flatMap(ringsOf);
-    default:
-      return [];
-  }
-}
-
-function flatten(positions: Position[]): number[] {
-  const ring: number[] = [];
-  for (const position of positions) {
-    const x = position[0];
-    const y = position[1];
-    if (typeof x !== 'number' || typeof y !== 'number') {
-      throw new Error(`${JSON.stringify([x, y])} is not a pair of numbers`);
-    }
-    ring.push(x, y);
-  }
-  return ring;
 }
 
 /** Cuts out the features, since a province is too large to parse at once. */

@@ -2,9 +2,10 @@ import {existsSync} from 'node:fs';
 import {readdir} from 'node:fs/promises';
 import {extname, join} from 'node:path';
 
-import {type Bounds, type Point, withinBounds} from '../../domain/geo';
+import type {Point} from '../../domain/geo';
 import {messageOf, OperatorError} from '../errors';
 import {LITTER} from '../files/litter';
+import {isInKorea} from '../korea';
 import {readGeoJson} from './geojson';
 import {innerPoint} from './innerPoint';
 import type {Lot, Ring, Shape, ToLngLat} from './shape';
@@ -26,9 +27,6 @@ const READERS: Record<string, (file: string) => AsyncIterable<Shape[]>> = {
   '.json': readGeoJson,
 };
 
-/** A position beyond this comes of a wrong coordinate system or axis order. */
-const KOREA: Bounds = [124, 32.5, 132.5, 39];
-
 /** The parcel files under `<dataDir>/parcels`, sorted; none if it is absent. */
 export async function listParcelFiles(dataDir: string): Promise<string[]> {
   const folder = join(dataDir, 'parcels');
@@ -45,7 +43,7 @@ export async function* readParcels(file: string): AsyncIterable<Parcel> {
   const batches = read(file, ({lot, rings, toLngLat}) => {
     for (const ring of rings) {
       for (let i = 0; i < ring.length; i += 2) {
-        const position = inKorea(toLngLat, ring[i]!, ring[i + 1]!);
+        const position = project(toLngLat, ring[i]!, ring[i + 1]!);
         ring[i] = position[0];
         ring[i + 1] = position[1];
       }
@@ -59,7 +57,7 @@ export async function* readParcels(file: string): AsyncIterable<Parcel> {
 export function readParcelPoints(file: string): AsyncIterable<ParcelPoint[]> {
   return read(file, ({lot, rings, toLngLat}) => {
     const [x, y] = innerPoint(rings);
-    const [lng, lat] = inKorea(toLngLat, x, y);
+    const [lng, lat] = project(toLngLat, x, y);
     return {pnu: lot.pnu, dong: lot.dong, label: lot.label, lat, lng};
   });
 }
@@ -85,9 +83,9 @@ async function* read<Item>(
   }
 }
 
-function inKorea(toLngLat: ToLngLat, x: number, y: number) {
+function project(toLngLat: ToLngLat, x: number, y: number) {
   const position = toLngLat(x, y);
-  if (!withinBounds({lat: position[1], lng: position[0]}, KOREA)) {
+  if (!isInKorea({lat: position[1], lng: position[0]})) {
     throw new Error(
       `the point ${x}, ${y} lies outside Korea; check the file's coordinate system`,
     );

@@ -1,5 +1,6 @@
-/** A closed outline as `[x0, y0, x1, y1, …]`. */
-export type Ring = number[];
+import type {Ring} from '../files/geometry';
+
+export type {Ring};
 
 /** What a parcel file says about a parcel, its outline aside. */
 export type Lot = {

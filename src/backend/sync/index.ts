@@ -49,11 +49,11 @@ async function syncInto(dataPackage: DataPackage, options: SyncOptions) {
         changes.datasets[dataset] = projects;
         changes.state[dataset] = memory;
         changes.failures[dataset] = notes.problems[0];
-        return {dataset, notes, entries};
+        return {feed, notes, entries};
       } catch (error) {
         const failure = describeFailure(error);
         changes.failures[dataset] = failure;
-        return {dataset, notes, failure, kept};
+        return {feed, notes, failure, kept};
       }
     }),
   );

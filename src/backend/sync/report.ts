@@ -1,5 +1,5 @@
-import type {Dataset} from '../../domain/dataset';
 import {PRECISIONS, type Project} from '../../domain/project';
+import type {Feed} from '../feeds/feed';
 import {compareText} from '../feeds/text';
 
 const MAX_LINES = 10;
@@ -15,7 +15,7 @@ export class Notes {
 /** A published project, with what it took to get there. */
 export type Entry = {project: Project; rows: number; corrected: boolean};
 
-export type Outcome = {dataset: Dataset; notes: Notes} & (
+export type Outcome = {feed: Feed; notes: Notes} & (
   {entries: Entry[]} | {failure: string; kept: number | undefined}
 );
 
@@ -50,12 +50,11 @@ function table(entries: Entry[]): string[] {
   ];
 }
 
-function unknownWords(entries: Entry[]): string[] {
+function unknownWords({wordsWithoutStatus}: Feed, entries: Entry[]): string[] {
   const counts = new Map<string, number>();
   for (const {stage, status, stageText} of entries.map(each => each.project)) {
     const unknown = (stage ?? status ?? 'unknown') === 'unknown';
-    // A suspended work has no status by design.
-    if (stageText && unknown && (stage !== null || stageText !== '중지')) {
+    if (stageText && unknown && !wordsWithoutStatus?.includes(stageText)) {
       counts.set(stageText, (counts.get(stageText) ?? 0) + 1);
     }
   }
@@ -68,12 +67,13 @@ function shorten(lines: string[]): string[] {
 }
 
 function section(outcome: Outcome): string[] {
+  const {dataset} = outcome.feed;
   const {remarks, badRows} = outcome.notes;
   const notes = [...shorten(remarks), ...shorten(badRows)];
-  if ('failure' in outcome) return [`${outcome.dataset}: not published`];
-  const {dataset, entries} = outcome;
+  if ('failure' in outcome) return [`${dataset}: not published`];
+  const {feed, entries} = outcome;
   const date = entries[0]?.project.updatedAt.slice(0, 10);
-  const words = shorten(unknownWords(entries)).join(', ') || 'none';
+  const words = shorten(unknownWords(feed, entries)).join(', ') || 'none';
   return [
     `${dataset}: ${entries.length} projects, as of ${date}`,
     ...table(entries),
@@ -88,17 +88,15 @@ export function formatReport(outcomes: Outcome[]): string {
 /** One line for each thing that failed. */
 export function listFailures(outcomes: Outcome[]): string[] {
   return outcomes.flatMap(outcome => {
-    const lines = shorten(outcome.notes.problems);
-    if (!('failure' in outcome)) {
-      return lines.map(line => `${outcome.dataset}: ${line}`);
-    }
+    const {dataset} = outcome.feed;
+    const lines = shorten(outcome.notes.problems).map(
+      line => `${dataset}: ${line}`,
+    );
+    if (!('failure' in outcome)) return lines;
     const rest =
       outcome.kept === undefined
         ? 'It has no earlier version to keep.'
         : `Its last good version stays (${outcome.kept} projects).`;
-    return [
-      ...lines.map(line => `${outcome.dataset}: ${line}`),
-      `${outcome.dataset} failed. ${outcome.failure} ${rest}`,
-    ];
+    return [...lines, `${dataset} failed. ${outcome.failure} ${rest}`];
   });
 }

@@ -81,17 +81,6 @@ export class Shape {
     );
   }
 
-  /** From GeoJSON's rings of positions. */
-  static of(rings: number[][][]): Shape {
-    return new Shape(
-      rings.map(positions => {
-        const ring: Ring = [];
-        for (const position of positions) ring.push(position[0]!, position[1]!);
-        return ring;
-      }),
-    );
-  }
-
   /** A dong or a city can come as several features, one for each gu. */
   static join(a: Shape | undefined, b: Shape): Shape {
     return a && !a.contains(b.centre)
