@@ -7,6 +7,7 @@ import {searchAddressOf} from './locate/searchAddressOf';
 import {Districts} from './places/districts';
 import type {Gazetteer} from './places/gazetteer';
 import {readReference} from './reference';
+import {type Shortfall, shortfallOf} from './reference/unnamed';
 
 export type {Hint} from './address/parseAddress';
 export {cleanAddress} from './address/searchAddress';
@@ -28,6 +29,7 @@ export type Placement = Position & {
 export type Geocoder = {
   place(address: string, hint?: Hint): Placement;
   districtAt(point: Point): string | null;
+  shortfall?: Shortfall;
 };
 
 /** Throws an `OperatorError` if the folder has nothing to place with. */
@@ -38,6 +40,7 @@ export async function loadGeocoder(dataDir: string): Promise<Geocoder> {
 export function createGeocoder(gazetteer: Gazetteer): Geocoder {
   const districts = new Districts(gazetteer);
   return {
+    shortfall: shortfallOf(gazetteer),
     districtAt: point => districts.at(point),
     place(text, hint) {
       const address = parseAddress(text, hint);

@@ -6,6 +6,7 @@ import {decodeText, MEGABYTE} from '../files/text';
 import {log, startProgress} from '../progress';
 import {findPosition} from './index';
 import {readReference} from './reference';
+import {shortfallOf} from './reference/unnamed';
 
 /** About five million addresses. */
 const MAX_INPUT_MB = 256;
@@ -41,6 +42,8 @@ export async function runGeocode(
   await pipeline(answers, output, {end: false});
   progress.done();
   log(`Placed ${placed} of ${count} addresses.`);
+  const shortfall = shortfallOf(gazetteer);
+  if (shortfall) log(shortfall.message);
 }
 
 async function readAll(input: AsyncIterable<Buffer>): Promise<Buffer> {

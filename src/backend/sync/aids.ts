@@ -40,5 +40,8 @@ export async function loadAids(dataDir: string | undefined): Promise<Aids> {
     load('corrections', readCorrections, []),
     load('outlines', buildOutlines, null),
   ]);
+  // Such a geocoder still places PNUs and finds districts, so it is kept.
+  if (geocoder.shortfall?.total)
+    failures.set('reference', geocoder.shortfall.message);
   return {geocoder, corrections, outlines, failures};
 }

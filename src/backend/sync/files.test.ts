@@ -2,6 +2,7 @@ import {rmSync, truncateSync} from 'node:fs';
 import {join} from 'node:path';
 import {expect, test} from 'vitest';
 
+import {box, collection} from '../../../test/geocoding';
 import {
   csvOf,
   gyeonggiRow,
@@ -150,20 +151,31 @@ test('a broken or absent small-scale table never blocks the main one', async () 
   expect(await result({acceptShrink: true})).toEqual([true, 11]);
 });
 
-test('without reference data, zones are unplaced but never replace placed ones', async () => {
-  const {dataDir, before, sync, zones} = await published();
-  rmSync(join(dataDir, 'reference'), {recursive: true});
-  const fresh = openPackage();
-  const {ok, said} = await fresh.sync({dataDir});
-  expect(ok).toBe(false);
-  expect(said).toContain('vworld.kr');
-  expect(fresh.projects('seoul_renewal').map(zone => zone.lat)).toEqual(
-    ROWS.map(() => null),
-  );
+const UNNAMED = collection([
+  box({pnu: '1144010200100070000'}, 126.95, 126.951),
+]);
 
-  expect((await sync()).ok).toBe(false);
-  expect(zones()).toEqual(before);
-});
+test.for([
+  ['reference data', null, 'vworld.kr'],
+  ["the cadastre's dong names", UNNAMED, 'legal-codes.csv'],
+])(
+  'without %s, zones are unplaced but never replace placed ones',
+  async ([, parcels, advice]) => {
+    const {dataDir, before, sync, zones} = await published();
+    rmSync(join(dataDir, 'reference'), {recursive: true});
+    if (parcels) put(dataDir, 'parcels/a.geojson', parcels);
+    const fresh = openPackage();
+    const {ok, said} = await fresh.sync({dataDir});
+    expect(ok).toBe(false);
+    expect(said).toContain(advice);
+    expect(fresh.projects('seoul_renewal').map(zone => zone.lat)).toEqual(
+      ROWS.map(() => null),
+    );
+
+    expect((await sync()).ok).toBe(false);
+    expect(zones()).toEqual(before);
+  },
+);
 
 test('an optional column that disappears is reported', async () => {
   const {save, sync} = await published();

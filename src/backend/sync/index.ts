@@ -26,6 +26,8 @@ async function syncInto(dataPackage: DataPackage, options: SyncOptions) {
   const {dataDir, env, acceptShrink = false} = options;
   const registry = parseRegistry(await dataPackage.readState('ids'));
   const aids = await loadAids(dataDir);
+  const {shortfall} = aids.geocoder;
+  if (shortfall && !shortfall.total) options.log(shortfall.message);
   if (aids.outlines) dataPackage.prepare('outlines', aids.outlines);
   const changes = {
     datasets: {},

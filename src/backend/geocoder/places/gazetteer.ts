@@ -39,6 +39,9 @@ export type AdminDong = {
 export const centreOf = (area: Area): Point | undefined =>
   area.shape?.centre ?? area.points.middle();
 
+export const hasPosition = (area: Area): boolean =>
+  area.shape !== undefined || area.points.size > 0;
+
 export const isTown = (name: string): boolean => /[읍면]$/.test(name);
 
 /** A myeon keeps its ris and their lots when it is promoted to an eup. */
@@ -52,6 +55,10 @@ const nameKey = (name: string): string =>
 /** Things by name, where several districts can use one name. */
 export class NameIndex<Item> {
   private readonly items = new Map<string, Item[]>();
+
+  get isEmpty(): boolean {
+    return this.items.size === 0;
+  }
 
   add(name: string, item: Item): Item {
     const key = nameKey(name);

@@ -1,5 +1,5 @@
 import iconv from 'iconv-lite';
-import {expect, test, vi} from 'vitest';
+import {expect, test} from 'vitest';
 
 import {
   box,
@@ -28,6 +28,19 @@ const parcelsOf = (properties, mains = [14]) =>
       );
     }),
   );
+
+const WHOLE_NAMES = iconv.encode(
+  `법정동코드\t법정동명\t폐지여부
+2611010100\t부산광역시 중구 가람동\t존재
+4100000000\t경기도\t존재
+4111500000\t경기도 수원시 팔달구\t존재
+4111510100\t경기도 수원시 팔달구 가람동\t존재
+4136025000\t경기도 남양주시 마루읍\t존재
+4136025021\t경기도 남양주시 마루읍 바다리\t존재
+4139031021\t경기도 시흥시 아라면 바다리\t폐지
+`,
+  'cp949',
+);
 
 test('every subset of the files places what it holds', async () => {
   const paths = Object.keys(FILES);
@@ -62,6 +75,15 @@ test.for([
     {[PARCELS]: parcelsOf({A3: '경기도 수원시 팔달구 가람동'})},
   ],
   ['the code table', {[PARCELS]: parcelsOf({}), [CODES]: FILES[CODES]}],
+  ["code.go.kr's table", {[PARCELS]: parcelsOf({}), [CODES]: WHOLE_NAMES}],
+  [
+    'a code table of live codes only',
+    {
+      [PARCELS]: parcelsOf({}),
+      [CODES]:
+        '법정동코드,시도명,시군구명,읍면동명,리명,순번,생성일자\n4111510100,경기도,수원시팔달구,가람동,,1,1988-04-23\n',
+    },
+  ],
   [
     'a later file',
     {
@@ -86,12 +108,39 @@ test('a cadastre is named by the lots that it shares with the lot table', async 
   expect(place('수원시 가람동 19').precision).toBe('exact');
 });
 
+test('a cadastre is named by a boundary around it that has no code', async () => {
+  const precisionWith = async code => {
+    const {place} = await openGeocoder({
+      [PARCELS]: parcelsOf({}, [10, 14, 18]),
+      'reference/legal-areas.geojson': collection([
+        box({code, sigungu: '수원시', dong: '가람동'}, 127, 127.01),
+      ]),
+    });
+    return place('수원시 가람동 14').precision;
+  };
+  expect(await precisionWith(undefined)).toBe('exact');
+  expect(await precisionWith('4111519900')).toBe('area');
+});
+
 test('a cadastre that nothing names answers to PNUs, and says what it lacks', async () => {
-  const write = vi.spyOn(process.stderr, 'write').mockReturnValue(true);
-  const {place} = await openGeocoder({[PARCELS]: parcelsOf({})});
-  expect(write.mock.calls.join()).toMatch(/수원시.*legal-codes\.csv/);
-  write.mockRestore();
+  const {place, shortfall} = await openGeocoder({[PARCELS]: parcelsOf({})});
+  expect(shortfall.message).toMatch(/수원시.*legal-codes\.csv/);
+  expect(shortfall.total).toBe(true);
   expect(place('4111510100100140000').precision).toBe('exact');
+  const some = await openGeocoder({
+    [PARCELS]: parcelsOf({}),
+    [LOTS]: FILES[LOTS],
+  });
+  expect(some.shortfall.total).toBe(false);
+});
+
+test("code.go.kr's table names ris too, and its abolished codes name nothing", async () => {
+  const {place} = await openGeocoder({
+    [CODES]: WHOLE_NAMES,
+    [PARCELS]: collection([box({pnu: '4136025021100070000'}, 127.1, 127.11)]),
+  });
+  expect(place('남양주시 마루읍 바다리 7').precision).toBe('exact');
+  expect(place('바다리 7').precision).toBe('exact');
 });
 
 test.for([

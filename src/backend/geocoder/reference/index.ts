@@ -3,13 +3,12 @@ import {join} from 'node:path';
 
 import {OperatorError} from '../../errors';
 import {listParcelFiles} from '../../parcels';
-import {log} from '../../progress';
-import {Gazetteer} from '../places/gazetteer';
+import {Gazetteer, hasPosition} from '../places/gazetteer';
 import {readAdminDongs, readDistrictShapes, readLegalAreas} from './boundaries';
 import {readCadastre} from './cadastre';
 import {readLegalCodes} from './legalCodes';
 import {readLotPoints, readRoadPoints} from './pointFiles';
-import {nameByTheirLots} from './unnamed';
+import {nameUnnamed} from './unnamed';
 
 /** In order of trust in their names: the first spelling of a place stays. */
 const READERS = {
@@ -31,10 +30,7 @@ export async function readReference(dataDir: string): Promise<Gazetteer> {
   for (const file of await listParcelFiles(dataDir)) {
     await readCadastre(file, gazetteer);
   }
-  const hasPositions =
-    gazetteer.areas.some(area => area.shape ?? area.points.size > 0) ||
-    [...gazetteer.roads].length > 0;
-  if (!hasPositions) {
+  if (!gazetteer.areas.some(hasPosition) && gazetteer.roads.isEmpty) {
     throw new OperatorError(
       `${dataDir} has no reference data to place addresses with. Download the ` +
         'cadastre (연속지적도형정보, AL_D002) for Seoul and Gyeonggi from ' +
@@ -42,15 +38,6 @@ export async function readReference(dataDir: string): Promise<Gazetteer> {
         'docs/geocoding.md lists the other files that help.',
     );
   }
-  const unnamed = nameByTheirLots(gazetteer);
-  if (unnamed.length > 0) {
-    const districts = new Set(unnamed.map(area => area.district));
-    log(
-      `The cadastre gives ${unnamed.length} dongs or ris in ` +
-        `${[...districts].join(', ')} only by code, so their lots are found ` +
-        'only by PNU. Add a current reference/legal-codes.csv (전국 법정동, ' +
-        'from www.data.go.kr), or use the AL_D002 cadastre, which has names.',
-    );
-  }
+  nameUnnamed(gazetteer);
   return gazetteer;
 }

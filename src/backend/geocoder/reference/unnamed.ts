@@ -1,8 +1,10 @@
-import type {Area, Gazetteer} from '../places/gazetteer';
+import {type Area, type Gazetteer, hasPosition} from '../places/gazetteer';
 import {metresApart} from '../points/plane';
 
 const SAME_LOT_M = 50;
 const MIN_SHARED_LOTS = 3;
+/** The rest may lie just over a simplified boundary. */
+const MIN_SHARE_INSIDE = 0.9;
 
 /** Moves the lots of a dong known only by its code to the dong itself. */
 export function mergeInto(gazetteer: Gazetteer, from: Area, to: Area): void {
@@ -15,19 +17,45 @@ export function mergeInto(gazetteer: Gazetteer, from: Area, to: Area): void {
 
 /**
  * An `LSMD_CONT_LDREG` file has codes and no names. Where no other file has the
- * code, the lots that it shares with the lot table show which dong it is.
- * Returns the areas that stay unnamed.
+ * code, a boundary around its lots, or the lots that it shares with the lot
+ * table, show which dong it is.
  */
-export function nameByTheirLots(gazetteer: Gazetteer): Area[] {
-  const unnamed = gazetteer.areas.filter(area => !area.name);
-  return unnamed.filter(area => {
-    const twin = gazetteer.areas.find(
-      other =>
-        other.name && other.district === area.district && isTwin(area, other),
+export function nameUnnamed(gazetteer: Gazetteer): void {
+  for (const area of gazetteer.areas.filter(area => !area.name)) {
+    const named = gazetteer.areas.filter(
+      other => other.name && other.district === area.district,
     );
+    // A dong that has a code of its own may have been split since, and renumbered.
+    const coded = new Set(gazetteer.areasByCode.values());
+    const twin =
+      named.find(other => isTwin(area, other)) ??
+      named.find(other => !coded.has(other) && liesIn(area, other));
     if (twin) mergeInto(gazetteer, area, twin);
-    return !twin;
-  });
+  }
+}
+
+/** What is still unnamed, and how to name it. `total` if no address can be placed. */
+export type Shortfall = {message: string; total: boolean};
+
+export function shortfallOf({areas, roads}: Gazetteer): Shortfall | undefined {
+  const unnamed = areas.filter(area => !area.name);
+  if (unnamed.length === 0) return undefined;
+  const districts = new Set(unnamed.map(area => area.district));
+  return {
+    total: roads.isEmpty && !areas.some(area => area.name && hasPosition(area)),
+    message:
+      `The cadastre has codes but no names for ${unnamed.length} of the dongs and ris in ` +
+      `${[...districts].join(', ')}, so no address can find their lots; only a PNU can. ` +
+      'Download the current 법정동코드 전체자료 from www.code.go.kr, unzip it and save ' +
+      'it in the data folder as reference/legal-codes.csv. Or use the AL_D002 cadastre, which has names.',
+  };
+}
+
+function liesIn({points}: Area, {shape}: Area): boolean {
+  if (!shape) return false;
+  let inside = 0;
+  for (const lot of points) if (shape.contains(lot)) inside++;
+  return inside >= MIN_SHARED_LOTS && inside >= MIN_SHARE_INSIDE * points.size;
 }
 
 function isTwin({points}: Area, named: Area): boolean {
