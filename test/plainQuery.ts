@@ -127,8 +127,11 @@ export function plainlySorted(
     stage: (project: Project) => PHASE_ORDER.indexOf(phase(project)),
     households: (project: Project) => -(project.households ?? 0),
     name: () => 0,
+    // To the centimetre, so that rounding errors don't break a tie.
     distance: (project: Project) =>
-      origin && isPlaced(project) ? metresBetween(origin, project) : 1e9,
+      origin && isPlaced(project)
+        ? Math.round(metresBetween(origin, project) * 100)
+        : 1e12,
   }[sort];
   return [...projects].sort(
     (a, b) => key(a) - key(b) || collator.compare(a.name, b.name),

@@ -3,8 +3,8 @@ import {type District, GYEONGGI_DISTRICTS} from '../districts';
 import {type Criteria, NO_FACETS} from '../filter';
 import {placeIn} from '../locality';
 import {activeFacets} from './activeFacets';
-import type {Catalogue} from './catalogue';
-import {filterPositions, searchPositions, select} from './select';
+import {type Catalogue, isHeld} from './catalogue';
+import {searchPositions, select} from './select';
 
 export type EmptyCause = {
   cause:
@@ -31,11 +31,12 @@ export function explainEmpty(
 
   function attempt(cause: EmptyCause['cause'], remedy: Partial<Criteria>) {
     const changed = {...criteria, ...remedy};
-    const shown =
-      changed.query === criteria.query
-        ? filterPositions(catalogue, found, changed)
-        : select(catalogue, changed);
-    return {cause, remedy, count: shown.length};
+    const hopeless = found.length === 0 && changed.query === criteria.query;
+    return {
+      cause,
+      remedy,
+      count: hopeless ? 0 : select(catalogue, changed).length,
+    };
   }
 
   if (criteria.datasets.length === 0) return attempt('no_datasets', {datasets});
@@ -60,6 +61,8 @@ export function explainEmpty(
     : attempt('search', {query: ''});
 }
 
+const PROVINCE = 'gyeonggi_renewal';
+
 /** The Gyeonggi cities that were picked or typed, and that have no rows. */
 export function uncoveredDistricts(
   catalogue: Catalogue,
@@ -78,8 +81,10 @@ export function uncoveredDistricts(
         words.includes(form),
       ),
   );
-  if (asked.length === 0) return [];
   // With the province not loaded, nothing is known about its rows.
-  const covered = catalogue.gyeonggiDistricts();
-  return covered.size === 0 ? [] : asked.filter(({name}) => !covered.has(name));
+  if (asked.length === 0 || !catalogue.holders('datasets').has(PROVINCE))
+    return [];
+  return asked.filter(
+    ({name}) => !isHeld(catalogue, [PROVINCE], 'districts', name),
+  );
 }

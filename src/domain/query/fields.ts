@@ -5,7 +5,7 @@ import {phaseOf} from '../stage';
 /** What can be filtered on. */
 export type Field = Exclude<keyof Criteria, 'query'>;
 
-export const VALUE_OF: Record<Field, (project: Project) => string | null> = {
+const VALUE_OF: Record<Field, (project: Project) => string | null> = {
   datasets: project => project.dataset,
   types: project => project.type,
   stages: phaseOf,

@@ -25,7 +25,7 @@ export function createQuery(catalogue: Catalogue): Query {
       districts: string[],
       authorities: string[],
     ) =>
-      filterPositions(catalogue, catalogue.positions, {
+      filterPositions(catalogue, {
         datasets,
         types,
         stages,
@@ -51,6 +51,7 @@ export function createQuery(catalogue: Catalogue): Query {
       ),
     sorted: (matches, sort, origin) =>
       arranged(
+        catalogue,
         rankings[sort](catalogue, sort, sort === 'distance' ? origin : null),
         matches,
       ),

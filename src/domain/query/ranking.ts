@@ -2,63 +2,74 @@ import type {Sort} from '../filter';
 import {metresBetween, type Point} from '../geo';
 import {isPlaced, type Project} from '../project';
 import {PHASES} from '../stage';
-import type {Catalogue} from './catalogue';
+import {type Catalogue, flagsOf} from './catalogue';
 
-/** A sort, worked out once: each position's rank, and the projects by rank. */
-export type Ranking = {rankOf: Uint32Array; ranked: Project[]};
+/** Above any count, and small enough to be packed with a position. */
+const MOST_HOUSEHOLDS = 2 ** 32;
 
-const PHASE_ORDER = new Map(PHASES.map((phase, order) => [phase, order]));
-
-/** Above any score, and small enough to be packed with a position. */
-const LAST = 2 ** 32;
-
-function scoreFor(
-  {projects, phases}: Catalogue,
-  sort: Sort,
-  origin: Point | null,
-): (position: number) => number {
-  if (sort === 'stage') return at => PHASE_ORDER.get(phases[at]!)!;
-  if (sort === 'households')
-    return at => LAST - (projects[at]!.households ?? 0);
-  if (sort === 'name' || origin === null) return () => 0;
-  return at => {
-    const project = projects[at]!;
-    return isPlaced(project)
-      ? Math.round(metresBetween(origin, project) * 100)
-      : LAST;
-  };
-}
-
-/** Ties are in name order. */
-export function rank(
-  catalogue: Catalogue,
-  sort: Sort,
-  origin: Point | null,
-): Ranking {
-  const {projects} = catalogue;
-  const size = projects.length;
-  const score = scoreFor(catalogue, sort, origin);
-
+/** Positions by their score, which is a whole number; those with none last. */
+function byScore(scores: (number | null)[]): number[] {
+  const size = scores.length;
+  const keys: number[] = [];
+  const unscored: number[] = [];
   // Score and position in one number let the engine sort with no callback.
-  const keys = new Float64Array(size);
-  for (let at = 0; at < size; at++)
-    keys[at] = Math.max(0, score(at)) * size + at;
-  keys.sort();
-
-  const rankOf = new Uint32Array(size);
-  const ranked: Project[] = [];
-  for (let place = 0; place < size; place++) {
-    const at = keys[place]! % size;
-    rankOf[at] = place;
-    ranked.push(projects[at]!);
+  for (let at = 0; at < size; at++) {
+    const score = scores[at]!;
+    if (score === null) unscored.push(at);
+    else keys.push(score * size + at);
   }
-  return {rankOf, ranked};
+  const sorted = new Float64Array(keys).sort();
+  return keys.map((_, place) => (sorted[place]! % size) | 0).concat(unscored);
 }
 
+/** Every position, in a sort's order. Ties are in name order. */
+export function rank(
+  {projects, positions, holders}: Catalogue,
+  sort: Sort,
+  origin: Point | null,
+): number[] {
+  if (sort === 'stage') {
+    const byPhase = holders('stages');
+    // `flatMap` would copy them one by one.
+    return ([] as number[]).concat(
+      ...PHASES.map(phase => byPhase.get(phase) ?? []),
+    );
+  }
+  if (sort === 'households') {
+    return byScore(
+      projects.map(
+        ({households}) =>
+          households && Math.max(0, MOST_HOUSEHOLDS - households),
+      ),
+    );
+  }
+  if (sort === 'name' || origin === null) return positions;
+  return byScore(
+    projects.map(project =>
+      isPlaced(project)
+        ? Math.round(metresBetween(origin, project) * 100)
+        : null,
+    ),
+  );
+}
+
+/** The projects at these positions, in the order of a ranking. */
 export function arrange(
-  {rankOf, ranked}: Ranking,
+  catalogue: Catalogue,
+  ranking: number[],
   positions: number[],
 ): Project[] {
-  const places = new Uint32Array(positions.map(at => rankOf[at]!)).sort();
-  return positions.map((_, index) => ranked[places[index]!]!);
+  const {projects} = catalogue;
+  const wanted = flagsOf(catalogue, positions);
+  // Filling an array of the right size is quicker than growing one.
+  const arranged = projects.slice(0, positions.length);
+  for (
+    let place = 0, size = 0, count = arranged.length;
+    size < count;
+    place++
+  ) {
+    const at = ranking[place]!;
+    if (wanted[at] === 1) arranged[size++] = projects[at]!;
+  }
+  return arranged;
 }

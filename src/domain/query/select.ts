@@ -13,17 +13,16 @@ const USUAL_PHASES = PHASES.filter(phase => phase !== 'completed');
 /** The positions that the datasets and facets let through. */
 export function filterPositions(
   catalogue: Catalogue,
-  positions: number[],
   criteria: Omit<Criteria, 'query'>,
 ): number[] {
   // Judging each value once is far less work than judging each project.
-  const refused = new Uint8Array(catalogue.projects.length);
+  const kept: (number | null)[] = catalogue.positions.slice();
   function allowOnly(field: Field, values: readonly (string | null)[]) {
     const allowed = new Set(values);
     catalogue.holders(field).forEach((holders, value) => {
       if (allowed.has(value)) return;
       for (let index = holders.length; index-- > 0;)
-        refused[holders[index]!] = 1;
+        kept[holders[index]!] = null;
     });
   }
 
@@ -35,7 +34,8 @@ export function filterPositions(
   if (DATASETS.some(one => !criteria.datasets.includes(one))) {
     allowOnly('datasets', criteria.datasets);
   }
-  return positions.filter(at => refused[at] === 0);
+  // With a built-in as its test, the engine filters natively.
+  return kept.filter(Number.isInteger) as number[];
 }
 
 export function searchPositions(
@@ -53,7 +53,7 @@ export function searchPositions(
 export function select(catalogue: Catalogue, criteria: Criteria): number[] {
   return searchPositions(
     catalogue,
-    filterPositions(catalogue, catalogue.positions, criteria),
+    filterPositions(catalogue, criteria),
     criteria.query,
   );
 }

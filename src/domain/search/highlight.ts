@@ -1,21 +1,25 @@
 import {fold} from './fold';
+import {fitsAt} from './pattern';
 import type {Term} from './terms';
 
 export type Fragment = {text: string; matched: boolean};
+
+function firstMatch(codes: number[], term: Term) {
+  for (const pattern of term) {
+    const start = codes.findIndex((_, spot) => fitsAt(codes, spot, pattern));
+    if (start >= 0) return {start, end: start + pattern.length};
+  }
+  return null;
+}
 
 /** Cuts text into the parts that a search matched and those between. */
 export function highlight(text: string, terms: Term[]): Fragment[] {
   if (terms.length === 0) return [{text, matched: false}];
 
-  const whole = fold(text);
-  const matches = terms.flatMap(term => {
-    for (const pattern of term) {
-      const match = pattern.exec(whole);
-      if (match)
-        return {start: match.index, end: match.index + match[0].length};
-    }
-    return [];
-  });
+  const codes = fold(text)
+    .split('')
+    .map(character => character.charCodeAt(0));
+  const matches = terms.flatMap(term => firstMatch(codes, term) ?? []);
   if (matches.length === 0) return [{text, matched: false}];
 
   const fragments: Fragment[] = [];

@@ -1,13 +1,17 @@
+import {distinct} from '../distinct';
 import {DISTRICTS} from '../districts';
 import {localitiesIn, withoutLot} from '../locality';
 import type {Project} from '../project';
+import {indexTexts, type TextIndex} from './indexTexts';
+import {patternOf} from './pattern';
 import type {Term} from './terms';
-import {indexTexts, markLines, scannerOf, type TextIndex} from './textIndex';
+import {allOf, matchLines} from './textIndex';
 
 export type ProjectIndex = {
+  /** Projects share names and places. These give each position's lines. */
+  nameOf: number[];
+  placeOf: number[];
   names: TextIndex;
-  /** Many projects share a place, so each place is indexed once. */
-  placeOf: Uint32Array;
   /** A place's names, one by one. */
   places: TextIndex;
   /**
@@ -37,75 +41,62 @@ function placeTexts({district, sido, address, searchAddress}: Project) {
     address === searchAddress
       ? []
       : localitiesIn(address, sido).filter(name => !localities.includes(name));
+  const runs = [district + below, district.slice(0, -1) + below];
+  if (localities.length > 1) runs.push(below);
   return {
     place: [district, IN_ENGLISH.get(district)]
       .concat(localities, others)
       .join(BETWEEN),
-    run: ['', district + below, district.slice(0, -1) + below, below].join(
-      BETWEEN,
-    ),
+    run: BETWEEN + runs.join(BETWEEN),
   };
+}
+
+/** Projects with the same key have the same place texts. */
+function placeKey({district, address, searchAddress}: Project): string {
+  const source = `${district}\n${withoutLot(address)}`;
+  return searchAddress === null || searchAddress === address
+    ? source
+    : `${source}\n${withoutLot(searchAddress)}`;
 }
 
 export function indexProjects(projects: Project[]): ProjectIndex {
-  const lineOf = new Map<string, number>();
-  const lines: {place: string; run: string}[] = [];
-  const placeOf = new Uint32Array(projects.length);
-
-  projects.forEach((project, position) => {
-    const {district, address, searchAddress} = project;
-    const key = `${district}\n${withoutLot(address)}\n${searchAddress && withoutLot(searchAddress)}`;
-    let line = lineOf.get(key);
-    if (line === undefined) {
-      line = lines.push(placeTexts(project)) - 1;
-      lineOf.set(key, line);
-    }
-    placeOf[position] = line;
-  });
-
+  const names = distinct(projects.map(({name}) => name));
+  const addresses = distinct(projects, projects.map(placeKey));
+  const texts = addresses.values.map(placeTexts);
+  const places = distinct(
+    texts,
+    texts.map(({place, run}) => place + run),
+  );
   return {
-    names: indexTexts(projects.map(({name}) => name)),
-    placeOf,
-    places: indexTexts(lines.map(({place}) => place)),
-    runs: indexTexts(lines.map(({run}) => run)),
+    nameOf: names.numbers,
+    placeOf: addresses.numbers.map(address => places.numbers[address]!),
+    names: indexTexts(names.values),
+    places: indexTexts(places.values.map(({place}) => place)),
+    runs: indexTexts(places.values.map(({run}) => run)),
   };
 }
 
-function narrow(
-  {names: {text, starts}, placeOf, places, runs}: ProjectIndex,
-  term: Term,
-  positions: number[],
-): number[] {
-  const scanner = scannerOf(term);
-  const inPlace = markLines(places, scanner);
-  markLines(runs, scannerOf(term, BETWEEN), inPlace);
-
-  // Where the next match ends. One scan passes over every name before it.
-  let end = 0;
-  const kept: number[] = [];
-  // An interpreter runs a plain loop quicker than `filter` with a closure.
-  for (let index = 0, count = positions.length; index < count; index++) {
-    const at = positions[index]!;
-    if (inPlace[placeOf[at]!] === 0) {
-      if (end <= starts[at]!) {
-        scanner.lastIndex = starts[at]!;
-        end = scanner.test(text) ? scanner.lastIndex : text.length;
-      }
-      if (end >= starts[at + 1]!) continue;
-    }
-    kept[kept.length] = at;
-  }
-  return kept;
+/** A single character needs no run to be found. */
+function openingARun(term: Term): Term {
+  return term
+    .filter(pattern => pattern.length > 1)
+    .map(pattern => patternOf(BETWEEN, false).concat(pattern));
 }
 
-/** Keeps the positions, which ascend, whose name or place matches each term. */
+/** Keeps the positions whose name or place matches each term. */
 export function searchProjects(
-  index: ProjectIndex,
+  {nameOf, placeOf, names, places, runs}: ProjectIndex,
   terms: Term[],
   positions: number[],
 ): number[] {
-  return terms.reduce(
-    (kept, term) => (kept.length > 0 ? narrow(index, term, kept) : kept),
-    positions,
+  const byName = matchLines(names, terms);
+  const byPlace = matchLines(
+    runs,
+    terms.map(openingARun),
+    matchLines(places, terms),
+  );
+  const all = allOf(terms);
+  return positions.filter(
+    at => (byName[nameOf[at]!]! | byPlace[placeOf[at]!]!) === all,
   );
 }

@@ -144,6 +144,23 @@ test('a blank search keeps everything, and a long one is cut', () => {
   expect(parseTerms('가 '.repeat(50_000))).toHaveLength(MAX_QUERY_LENGTH / 2);
 });
 
+test('each of the most words that a search can hold counts', () => {
+  const letters = [...'abcdefghjklmnopqrstuvwxyz01234'];
+  const whole = letters.join('');
+  const short = letters.map(letter => whole.replace(letter, ''));
+  expect(letters).toHaveLength(MAX_QUERY_LENGTH / 2);
+  expect(filterTexts([whole, ...short], parseTerms(letters.join(' ')))).toEqual(
+    [whole],
+  );
+});
+
+test('no word matches across two texts, or beyond the first and last', () => {
+  const names = ['가나', '다라'];
+  for (const query of ['나다', 'ㄴㄷ', 'ㅎㄱㄴ', 'ㄷㄹㅁ', '나\0다', '\0가']) {
+    expect(filterTexts(names, parseTerms(query)), query).toEqual([]);
+  }
+});
+
 test('any Hangul is found at every key on the way to it', () => {
   const syllable = fc
     .integer({min: 0xac00, max: 0xd7a3})

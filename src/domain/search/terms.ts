@@ -1,11 +1,14 @@
 import {lettersOf} from './fold';
-import {ANY_DIGIT, patternOf} from './pattern';
+import {ANY_DIGIT, type Pattern, patternOf} from './pattern';
 
-/** Longer queries are cut here, and the search field takes no more. */
+/**
+ * Longer queries are cut here, and the search field takes no more. That is at
+ * most 30 words, so a search can give each a bit of one integer.
+ */
 export const MAX_QUERY_LENGTH = 60;
 
 /** A typed word. Folded text matches it by holding any of its spellings. */
-export type Term = RegExp[];
+export type Term = Pattern[];
 
 /** Keyboards join these when two consonants are typed in a row. */
 const PAIRS: Record<string, string> = {
