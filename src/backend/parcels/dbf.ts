@@ -1,14 +1,14 @@
-import iconv from 'iconv-lite';
-
 import type {ByteQueue} from './byteQueue';
+import {decodeName} from './decodeName';
 import {findLotFields, makeLot} from './lot';
 import type {Lot} from './shape';
 
 const DESCRIPTOR_BYTES = 32;
 const END_OF_FIELDS = 0x0d;
+const TEXT_TYPE = 0x43;
 const DELETED = 0x2a;
 
-type Field = {name: string; start: number; end: number};
+type Field = {name: string; numeric: boolean; start: number; end: number};
 
 export type LotTable = {
   rows: number;
@@ -17,11 +17,8 @@ export type LotTable = {
   lotOf(row: Buffer): Lot | null;
 };
 
-/** Reads a .dbf's header. `codePage` is the text of its .cpg, if it has one. */
-export async function openLotTable(
-  dbf: ByteQueue,
-  codePage: string,
-): Promise<LotTable> {
+/** Reads a .dbf's header. */
+export async function openLotTable(dbf: ByteQueue): Promise<LotTable> {
   const head = await dbf.take(DESCRIPTOR_BYTES);
   const descriptors = await dbf.take(
     Math.max(0, head.readUInt16LE(8) - DESCRIPTOR_BYTES),
@@ -34,7 +31,8 @@ export async function openLotTable(
     at += DESCRIPTOR_BYTES
   ) {
     const name = descriptors.toString('latin1', at, at + 11).split('\0')[0]!;
-    fields.push({name, start, end: (start += descriptors[at + 16]!)});
+    const numeric = descriptors[at + 11] !== TEXT_TYPE;
+    fields.push({name, numeric, start, end: (start += descriptors[at + 16]!)});
   }
   const {pnu, dong, label} = findLotFields(fields, field => field.name);
   if (!pnu && !label) {
@@ -43,11 +41,14 @@ export async function openLotTable(
     );
   }
 
-  const encoding = /utf-?8|65001/i.test(codePage) ? 'utf8' : 'cp949';
+  if (pnu?.numeric && !label) {
+    throw new Error(
+      `its .dbf holds ${pnu.name} as a number, which rounds it; keep that field as text`,
+    );
+  }
+
   const textOf = (row: Buffer, field?: Field) =>
-    field
-      ? unpadded(iconv.decode(row.subarray(field.start, field.end), encoding))
-      : '';
+    field ? unpadded(decodeName(row.subarray(field.start, field.end))) : '';
   const asciiOf = (row: Buffer, field?: Field) =>
     field ? row.toString('latin1', field.start, field.end) : '';
 
@@ -60,9 +61,16 @@ export async function openLotTable(
       if (row[0] === DELETED) return null;
       const bytes = asciiOf(row, dong);
       if (bytes !== lastDong.bytes) lastDong = {bytes, text: textOf(row, dong)};
-      return makeLot(unpadded(asciiOf(row, pnu)), lastDong.text, () =>
-        textOf(row, label),
+      const readLabel = () => textOf(row, label);
+      const lot = makeLot(
+        unpadded(asciiOf(row, pnu)),
+        lastDong.text,
+        readLabel,
       );
+      if (!pnu?.numeric) return lot;
+      // A number may have been rounded to another lot's PNU.
+      const written = makeLot('', lastDong.text, readLabel);
+      return written.label === lot.label ? lot : written;
     },
   };
 }

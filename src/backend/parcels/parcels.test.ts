@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import {zipSync} from 'fflate';
 import inPolygon from 'point-in-polygon-hao';
 import proj4 from 'proj4';
 import {describe, expect, it} from 'vitest';
@@ -64,7 +65,7 @@ describe('shapefiles', () => {
     expect(offBy(old, CORNER_5174)).toBeLessThan(0.1);
   });
 
-  it('reads an unzipped one, follows its .cpg and skips null shapes', async () => {
+  it('reads an unzipped one in UTF-8, and skips null shapes', async () => {
     const dir = tempDir();
     const fields = {pnu: '', dong: '후암동', jibun: '산 1-9임'};
     const files = shapefileOf('a', [{rings: [], fields}, parcel(fields)], {
@@ -79,6 +80,43 @@ describe('shapefiles', () => {
     ]);
   });
 
+  it.each([
+    ['utf8', 'EUC-KR', '천호동'.normalize('NFD')],
+    ['cp949', 'UTF-8', '천호동'],
+  ])('reads %s whatever its .cpg says', async (encoding, cpg, dong) => {
+    const files = shapefileOf('a', [parcel({PNU, dong})], {encoding});
+    expect(
+      await read('a.zip', zipOf({...files, 'a.cpg': Buffer.from(cpg)})),
+    ).toMatchObject([{dong: '천호동'}]);
+  });
+
+  const withNumericPnu = (...rows) => {
+    const files = shapefileOf(
+      'a',
+      rows.map(fields => parcel(fields)),
+    );
+    files['a.dbf'].write('N', 32 + 11);
+    return files;
+  };
+
+  it('believes a numeric PNU only where the lot number agrees', async () => {
+    const rounded = BigInt(Number(PNU)).toString();
+    const files = withNumericPnu(
+      {PNU, JIBUN: '301-7'},
+      {PNU: rounded, JIBUN: '301-7'},
+    );
+    expect(await read('a.zip', zipOf(files))).toMatchObject([
+      {pnu: PNU, label: '301-7'},
+      {pnu: null, label: '301-7'},
+    ]);
+  });
+
+  it('notices a changed byte in a zip', async () => {
+    const zip = Buffer.from(zipSync(shapefileOf('a', [parcel()]), {level: 0}));
+    zip[zip.indexOf(PNU) + 18]++;
+    await expect(read('a.zip', zip)).rejects.toThrow('a.dbf is damaged');
+  });
+
   const good = shapefileOf('a', [parcel(), parcel()]);
   const {'a.prj': _, ...bare} = good;
   it.each([
@@ -91,6 +129,8 @@ describe('shapefiles', () => {
     ],
     ['no PNU', shapefileOf('a', [parcel({NAME: 'x'})])],
     ['outside Korea', shapefileOf('a', [parcel({PNU}, 1_951_000)])],
+    ['PNU as a number', withNumericPnu({PNU})],
+    ['unzip it once', {'inner.zip': zipOf(good)}],
     ['no .shp', {'a.txt': Buffer.from('x')}],
   ])('names the file and the cause: %s', async (cause, files) => {
     await expect(read('bad.zip', zipOf(files))).rejects.toThrow(

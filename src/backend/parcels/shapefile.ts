@@ -15,34 +15,38 @@ const HEADER_BYTES = 100;
 const RECORD_HEADER_BYTES = 8;
 /** Polygon, PolygonZ and PolygonM, which all begin alike. */
 const POLYGON_TYPES = [5, 15, 25];
-const MAX_SIDECAR_BYTES = 65_536;
+const MAX_PRJ_BYTES = 65_536;
 
 /** One of the files that make up a shapefile. */
 export type Part = {name: string; size: number; open(): AsyncIterable<Buffer>};
 
-/** Reads every shapefile among `parts`, each by its own .prj and .cpg. */
+/** Reads every shapefile among `parts`, each by its own .prj. */
 export async function* readShapefiles(parts: Part[]): AsyncIterable<Shape[]> {
   const shps = parts.filter(part => /\.shp$/i.test(part.name));
-  if (shps.length === 0) throw new Error('it holds no .shp file');
+  if (shps.length === 0) {
+    const nested = parts.some(part => /\.zip$/i.test(part.name));
+    throw new Error(
+      nested ? 'it holds other zips; unzip it once' : 'it holds no .shp file',
+    );
+  }
   for (const shp of shps) {
     const beside = (extension: string) => {
       const name = `${shp.name.slice(0, -3)}${extension}`.toLowerCase();
       return parts.find(part => part.name.toLowerCase() === name);
     };
-    const [dbf, prj, cpg] = ['dbf', 'prj', 'cpg'].map(beside);
+    const [dbf, prj] = ['dbf', 'prj'].map(beside);
     if (!dbf) throw new Error(`${shp.name} has no .dbf beside it`);
     if (!prj) {
       throw new Error(
         `${shp.name} has no .prj beside it, so its position is unknown`,
       );
     }
-    const toLngLat = projectionOf(await sidecarText(prj));
-    const codePage = cpg ? await sidecarText(cpg) : '';
+    const toLngLat = projectionOf(await textOf(prj));
 
     const shapes = new ByteQueue(shp.open(), shp.name);
     const rows = new ByteQueue(dbf.open(), dbf.name);
     try {
-      const table = await openLotTable(rows, codePage);
+      const table = await openLotTable(rows);
       yield* readRecords(shapes, rows, table, toLngLat);
       await Promise.all([shapes.drain(), rows.drain()]);
     } finally {
@@ -85,8 +89,8 @@ async function* readRecords(
   yield batch;
 }
 
-async function sidecarText(part: Part): Promise<string> {
-  if (part.size > MAX_SIDECAR_BYTES) throw new Error(`${part.name} is damaged`);
+async function textOf(part: Part): Promise<string> {
+  if (part.size > MAX_PRJ_BYTES) throw new Error(`${part.name} is damaged`);
   const bytes = new ByteQueue(part.open(), part.name);
   const text = String(await bytes.take(part.size));
   await bytes.drain();

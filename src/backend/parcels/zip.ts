@@ -4,17 +4,21 @@ import {crc32, createInflateRaw} from 'node:zlib';
 import yauzl, {type Entry, type ZipFile} from 'yauzl';
 
 import {LITTER} from '../files/litter';
+import {decodeName} from './decodeName';
 import {CHUNK_BYTES, type Shape} from './shape';
 import {type Part, readShapefiles} from './shapefile';
+
+const nameOf = (entry: Entry) => decodeName(entry.fileNameRaw);
 
 export async function* readZip(file: string): AsyncIterable<Shape[]> {
   const zip = await yauzl.openPromise(file, {autoClose: false});
   try {
     const parts: Part[] = [];
     for await (const entry of zip.eachEntry()) {
-      if (LITTER.test(entry.fileName)) continue;
+      const name = nameOf(entry);
+      if (LITTER.test(name)) continue;
       parts.push({
-        name: entry.fileName,
+        name,
         size: entry.uncompressedSize,
         open: () => unpack(file, zip, entry),
       });
@@ -25,11 +29,11 @@ export async function* readZip(file: string): AsyncIterable<Shape[]> {
   }
 }
 
-/** yauzl's own stream checks no CRC, and its small chunks take twice as long. */
+/** yauzl's own stream checks no CRC, and waits for each 16 KB. */
 async function* unpack(file: string, zip: ZipFile, entry: Entry) {
   if (!entry.canDecodeFileData()) {
     throw new Error(
-      `${entry.fileName} is locked, or packed in an unusual way; unzip it first`,
+      `${nameOf(entry)} is locked, or packed in an unusual way; unzip it first`,
     );
   }
   if (entry.compressedSize === 0) return;
@@ -53,6 +57,6 @@ async function* unpack(file: string, zip: ZipFile, entry: Entry) {
     yield chunk;
   }
   if (crc !== entry.crc32) {
-    throw new Error(`${entry.fileName} is damaged; download it again`);
+    throw new Error(`${nameOf(entry)} is damaged; download it again`);
   }
 }
