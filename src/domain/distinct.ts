@@ -1,5 +1,5 @@
 export type Distinct<Item> = {
-  /** The first item with each key. */
+  /** One item for each key, in the order in which the keys first come. */
   values: Item[];
   /** For each item, where in `values` its key is. */
   numbers: number[];
@@ -11,14 +11,12 @@ export function distinct<Item>(
   keys: unknown[] = items,
 ): Distinct<Item> {
   const numberOf = new Map<unknown, number>();
+  new Set(keys).forEach(key => numberOf.set(key, numberOf.size));
+  // With a built-in as its callback, the engine maps natively.
+  const numbers = keys.map(numberOf.get, numberOf) as number[];
+  if (keys === items) return {values: [...numberOf.keys()] as Item[], numbers};
+
   const values: Item[] = [];
-  const numbers = keys.map((key, at) => {
-    let number = numberOf.get(key);
-    if (number === undefined) {
-      number = values.push(items[at]!) - 1;
-      numberOf.set(key, number);
-    }
-    return number;
-  });
+  numbers.forEach((number, at) => (values[number] = items[at]!));
   return {values, numbers};
 }

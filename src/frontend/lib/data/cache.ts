@@ -5,6 +5,7 @@ import type {Dataset} from '../../../domain/dataset';
 import {type Outlines, OutlinesSchema} from '../../../domain/outlines';
 import type {Project} from '../../../domain/project';
 import {type KeyValueStore, readJson, writeJson} from '../storage';
+import {packProjects, StoredProjectsSchema} from './storedProjects';
 
 export type LoadedDataset = {
   version: string;
@@ -34,22 +35,13 @@ const StoredSchema = v.object({
   value: v.unknown(),
 });
 
-// Projects were checked in full when they were downloaded. Doing that again
-// would take longer than all the rest of a launch.
 const LoadedDatasetSchema = v.pipe(
   v.object({
     version: v.string(),
     sample: v.boolean(),
     fetchedAt: v.number(),
     count: v.number(),
-    projects: v.custom<Project[]>(
-      value =>
-        Array.isArray(value) &&
-        value.every(
-          (row?: Project) =>
-            typeof row?.name === 'string' && typeof row.address === 'string',
-        ),
-    ),
+    projects: StoredProjectsSchema,
   }),
   v.check(({count, projects}) => count === projects.length),
 );
@@ -75,15 +67,25 @@ export type Cache = {
   write: <Key extends keyof Entries>(key: Key, value: Entries[Key]) => boolean;
 };
 
+function toStored(value: Entries[keyof Entries]): unknown {
+  return value && 'projects' in value
+    ? {...value, projects: packProjects(value.projects)}
+    : value;
+}
+
 export function createCache(store: KeyValueStore): Cache {
   return {
-    read: <Key extends keyof Entries>(key: Key) => {
-      const stored = readJson(store, key);
-      if (!v.is(StoredSchema, stored)) return undefined;
-      const {value} = stored;
-      return v.is(SCHEMAS[key], value) ? (value as Entries[Key]) : undefined;
+    read: key => {
+      try {
+        return v.parse(
+          SCHEMAS[key],
+          v.parse(StoredSchema, readJson(store, key)).value,
+        );
+      } catch {
+        return undefined;
+      }
     },
     write: (key, value) =>
-      writeJson(store, key, {format: FORMAT_VERSION, value}),
+      writeJson(store, key, {format: FORMAT_VERSION, value: toStored(value)}),
   };
 }
