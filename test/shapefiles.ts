@@ -1,7 +1,7 @@
 import {zipSync} from 'fflate';
 import iconv from 'iconv-lite';
 
-export type TestParcel = {rings: number[][][]; fields: Record<string, string>};
+type TestParcel = {rings: number[][][]; fields: Record<string, string>};
 
 function prjOf(
   name: string,

@@ -14,7 +14,7 @@ export type ServerFlags = {
 const UNIT_MS = {s: 1000, m: 60_000, h: 3_600_000, d: DAY_MS};
 const LONGEST_MS = 7 * UNIT_MS.d;
 
-export function parsePort(text: string): number {
+function parsePort(text: string): number {
   if (/^\d+$/.test(text) && Number(text) <= 65_535) return Number(text);
   throw new InvalidArgumentError('Give a number from 0 to 65535.');
 }
@@ -33,15 +33,18 @@ function parseHost(text: string): string {
   throw new InvalidArgumentError('Give an address, such as 0.0.0.0.');
 }
 
+export function withPort(command: Command, byDefault: number): Command {
+  return command.option(
+    '--port <n>',
+    'port to listen on; 0 picks a free one',
+    parsePort,
+    byDefault,
+  );
+}
+
 /** The options that `serve` and `start` share. */
 export function withServerOptions(command: Command): Command {
-  return command
-    .option(
-      '--port <n>',
-      'port to listen on; 0 picks a free one',
-      parsePort,
-      8080,
-    )
+  return withPort(command, 8080)
     .option(
       '--host <address>',
       'address to listen on; 0.0.0.0 lets phones in',

@@ -1,7 +1,23 @@
 import type {Geometry, Position} from 'geojson';
 
+import type {Bounds} from '../../domain/geo';
+
 /** A closed outline as `[x0, y0, x1, y1, …]`. */
 export type Ring = number[];
+
+/** The least x and y, then the greatest. */
+export function boundsOf(rings: Ring[]): Bounds {
+  const bounds: Bounds = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const ring of rings) {
+    for (let at = 0; at < ring.length; at += 2) {
+      bounds[0] = Math.min(bounds[0], ring[at]!);
+      bounds[1] = Math.min(bounds[1], ring[at + 1]!);
+      bounds[2] = Math.max(bounds[2], ring[at]!);
+      bounds[3] = Math.max(bounds[3], ring[at + 1]!);
+    }
+  }
+  return bounds;
+}
 
 /** A GeoJSON geometry's polygons. Points and lines have none. */
 export function polygonsOf(geometry: Geometry | null): Position[][][] {

@@ -18,7 +18,7 @@ export type Header<Field extends string> = {
 };
 
 /** How far down a header may start, below titles and notes. */
-export const HEADER_SEARCH_ROWS = 50;
+const HEADER_SEARCH_ROWS = 50;
 /** Three rows of headings, perhaps with empty rows between them. */
 const MAX_DEPTH = 6;
 

@@ -7,7 +7,7 @@ import {
 } from '../../../bench/geocodeAccuracy';
 import {percentile} from '../../../bench/measure';
 import {hasShared, NO_SHARED, OPEN_DATA} from '../../../test/shared';
-import {formatLot} from './address/lotNumber';
+import {formatLot} from '../lotNumber';
 import {createGeocoder} from './index';
 import {readReference} from './reference';
 

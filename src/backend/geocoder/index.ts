@@ -10,6 +10,7 @@ import {readReference} from './reference';
 import {type Shortfall, shortfallOf} from './reference/unnamed';
 
 export type {Hint} from './address/parseAddress';
+export {whatToDownload} from './reference';
 export {cleanAddress} from './address/searchAddress';
 
 /** All three are null for an address that cannot be placed. */

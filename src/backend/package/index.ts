@@ -1,5 +1,5 @@
 export {defaultOutDir, type Kind, privatePath, publicPath} from './layout';
-export {type DrawTiles, publishTiles} from './tiles';
+export {publishTiles} from './tiles';
 export {
   type Changes,
   type DataPackage,

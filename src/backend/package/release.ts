@@ -74,7 +74,7 @@ export function manifestOf(release: Release): ManifestEntry[] {
   });
 }
 
-export type PublicFile = {route: string; name: string; version: string};
+type PublicFile = {route: string; name: string; version: string};
 
 /** The stored files that are served, each with its route. */
 export function publicFilesOf(release: Release): PublicFile[] {

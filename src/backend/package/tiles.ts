@@ -13,7 +13,7 @@ import type {PackageOptions} from './update';
  * Writes `{z}/{x}/{y}.png` into the empty folder `dir` and describes the set.
  * Returning `current`, or its version, keeps those tiles; null removes them.
  */
-export type DrawTiles = (
+type DrawTiles = (
   dir: string,
   current: Cadastre | null,
 ) => Promise<Cadastre | null>;

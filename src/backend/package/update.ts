@@ -32,7 +32,6 @@ type StorePublic = (name: PublicName, value: object) => Promise<string>;
 export type DataPackage = {
   /** The last good datasets, as they stood when the package was opened. */
   manifest: ManifestEntry[];
-  readDataset(dataset: Dataset): Promise<Project[] | null>;
   /** Undefined if never stored. A damaged file throws, so ids aren't lost. */
   readState(name: string): Promise<unknown>;
   /** Starts compressing the very value that `publish` will be given. */
@@ -63,11 +62,6 @@ export function updatePackage<T>(
 
     const dataPackage: DataPackage = {
       manifest: manifestOf(base),
-      async readDataset(dataset) {
-        const version = base.datasets[dataset]?.version;
-        if (!version) return null;
-        return (await readStored(outDir, dataset, version)) as Project[];
-      },
       async readState(name) {
         const version = base.state[name];
         return version && readStored(outDir, stateName(name), version);

@@ -4,16 +4,16 @@ import {extname, join} from 'node:path';
 
 import type {Point} from '../../domain/geo';
 import {messageOf, OperatorError} from '../errors';
+import type {Ring} from '../files/geometry';
 import {LITTER} from '../files/litter';
 import {isInKorea} from '../korea';
 import {readGeoJson} from './geojson';
 import {innerPoint} from './innerPoint';
-import type {Lot, Ring, Shape, ToLngLat} from './shape';
+import type {Lot, Shape, ToLngLat} from './shape';
 import {readUnzipped} from './unzipped';
 import {readZip} from './zip';
 
 export {filesOf} from './unzipped';
-export type {Lot, Ring} from './shape';
 
 /** `rings` are outlines and holes alike, as `[lng, lat, lng, lat, …]`. */
 export type Parcel = Lot & {rings: Ring[]};

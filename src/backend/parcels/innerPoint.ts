@@ -1,4 +1,4 @@
-import type {Ring} from './shape';
+import type {Ring} from '../files/geometry';
 
 /**
  * The centroid of the largest ring. If a bend or a hole leaves that outside

@@ -1,3 +1,4 @@
+import {formatLot, splitPnu} from '../lotNumber';
 import type {Lot} from './shape';
 
 /** Upper-case attribute names: `LSMD_CONT_LDREG`'s, then `AL_D002`'s. */
@@ -36,11 +37,9 @@ export function makeLot(
 }
 
 function labelOfPnu(pnu: string): string {
-  const main = Number(pnu.slice(11, 15));
-  const sub = Number(pnu.slice(15));
   // Other registers hold provisional block numbers, which read differently.
-  if (main === 0 || (pnu[10] !== '1' && pnu[10] !== '2')) return '';
-  return `${pnu[10] === '2' ? '산' : ''}${main}${sub ? `-${sub}` : ''}`;
+  const lot = splitPnu(pnu)?.lot;
+  return lot ? formatLot(lot) : '';
 }
 
 /** Drops the land category that follows the number: `301-7 대`. */

@@ -1,7 +1,5 @@
 import type {Ring} from '../files/geometry';
 
-export type {Ring};
-
 /** What a parcel file says about a parcel, its outline aside. */
 export type Lot = {
   /** The 19-digit parcel number, or null if the file has none. */

@@ -1,3 +1,4 @@
+import type {Ring} from '../files/geometry';
 import {ByteQueue} from './byteQueue';
 import {type LotTable, openLotTable} from './dbf';
 import {projectionOf} from './projection';
@@ -5,7 +6,6 @@ import {
   BATCH_SIZE,
   CHUNK_BYTES,
   MAX_SHAPE_BYTES,
-  type Ring,
   type Shape,
   type ToLngLat,
 } from './shape';

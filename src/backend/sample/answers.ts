@@ -30,7 +30,7 @@ const ESCAPES: Record<string, string> = {
   '>': '&gt;',
 };
 
-export function isGyeonggi(service: Service): boolean {
+function isGyeonggi(service: Service): boolean {
   return GYEONGGI_SERVICES.some(name => name === service);
 }
 

@@ -34,7 +34,7 @@ export type Sample = {
 };
 
 export const DEFAULT_SIZE = 500;
-export const MAX_SIZE = 500_000;
+const MAX_SIZE = 500_000;
 const MIN_SIZE = 5;
 
 const PROJECTS_PER_TOWN = 6;

@@ -9,7 +9,7 @@ import {lotNumber, type Town} from './world';
 /** One work's rows in the list, progress and photo services. */
 export type Work = {list: Row; progress: Row; photos: Row[]};
 
-export type WorkPlan = {
+type WorkPlan = {
   town: Town;
   /** Unique among works; it makes the code. */
   serial: number;

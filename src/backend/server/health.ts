@@ -9,7 +9,7 @@ type DatasetHealth = {
   lastAttempt: string | null;
 };
 
-export type Health = {
+type Health = {
   status: 'ok' | 'degraded' | 'empty';
   datasets: DatasetHealth[];
 };

@@ -9,7 +9,7 @@ import {publicMapboxToken} from './configRoute';
 import {startServer} from './index';
 import {scheduleSyncs} from './schedule';
 
-export type RunOptions = {
+type RunOptions = {
   outDir: string;
   host: string;
   port: number;

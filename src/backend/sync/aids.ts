@@ -1,6 +1,6 @@
 import type {Outlines} from '../../domain/outlines';
 import {OperatorError} from '../errors';
-import {type Geocoder, loadGeocoder} from '../geocoder';
+import {type Geocoder, loadGeocoder, whatToDownload} from '../geocoder';
 import {buildOutlines} from '../outlines';
 import {type Correction, readCorrections} from './corrections';
 import {NO_GEOCODER} from './place';
@@ -14,8 +14,7 @@ export type Aids = {
   failures: Map<string, string>;
 };
 
-const NO_FOLDER =
-  'Zones cannot be placed without a data folder. Download the cadastre (연속지적도형정보, AL_D002) for Seoul and Gyeonggi from www.vworld.kr into DIR/parcels, and pass --data DIR. docs/geocoding.md lists the other files that help.';
+const NO_FOLDER = `Zones cannot be placed without a data folder, given as --data DIR. ${whatToDownload('DIR')}`;
 
 export async function loadAids(dataDir: string | undefined): Promise<Aids> {
   const failures = new Map<string, string>();

@@ -8,8 +8,8 @@ import {squash, tidy} from '../feeds/text';
 import {districtOf, withoutNan} from '../feeds/zones';
 import {readTable} from '../files/table';
 import {MEGABYTE} from '../files/text';
+import {groupBy} from '../groupBy';
 import {findFillDowns} from './fillDown';
-import {groupBy} from './groupBy';
 import type {Corrected} from './merge';
 import type {Notes} from './report';
 

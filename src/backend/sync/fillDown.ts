@@ -1,6 +1,6 @@
 import type {Draft} from '../feeds/feed';
 import {squash} from '../feeds/text';
-import {groupBy} from './groupBy';
+import {groupBy} from '../groupBy';
 
 /** Real neighbours come in threes and fours. */
 const LONG_RUN = 10;

@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import {expect, test} from 'vitest';
 
 import {draft} from '../feeds/feed';
-import {identifyWorks, identifyZones} from './identify';
+import {identifyWorks} from './identifyWorks';
+import {identifyZones} from './identifyZones';
 import {mergeZones} from './merge';
 import {parseRegistry} from './registry';
 

@@ -1,11 +1,11 @@
 import type {Draft} from '../feeds/feed';
 import {rankOf} from '../feeds/stages';
 import {compareText} from '../feeds/text';
-import {groupBy} from './groupBy';
+import {groupBy} from '../groupBy';
 import {lotKey, nameKey} from './keys';
 
 export type Corrected = Draft & {corrected: boolean};
-export type Merged = Corrected & {rows: number};
+type Merged = Corrected & {rows: number};
 
 const isBlank = (value: unknown) =>
   value === null || value === '' || (Array.isArray(value) && !value.length);

@@ -16,7 +16,7 @@ import type {Entry, Notes} from './report';
 import {refuseShrink} from './shrink';
 import {openTables} from './tables';
 
-export type FeedJob = {
+type FeedJob = {
   dataDir: string | undefined;
   env: Env;
   acceptShrink: boolean;

@@ -1,9 +1,9 @@
 import {OperatorError} from '../errors';
 import type {Table, Tables} from '../feeds/feed';
+import {groupBy} from '../groupBy';
 import {NoSuchService} from '../providers/answer';
 import {type Answers, refreshAnswers} from './byCode';
 import {pickEditions} from './editions';
-import {groupBy} from './groupBy';
 import type {Memory} from './memory';
 import type {Batch, Source} from './part';
 import type {Notes} from './report';

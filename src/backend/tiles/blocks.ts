@@ -1,6 +1,6 @@
 import {join} from 'node:path';
 
-import type {Ring} from '../parcels';
+import type {Ring} from '../files/geometry';
 import type {LabelSpot} from './labelSpot';
 import {MARGIN, tileKey, tileOfKey} from './mercator';
 import {Spool} from './spool';

@@ -1,7 +1,7 @@
 import type {Cadastre} from '../../domain/cadastre';
-import type {Ring} from '../parcels';
+import {boundsOf, type Ring} from '../files/geometry';
 import {crossingsAt} from '../parcels/innerPoint';
-import {boxOf, tileKey, tileOfKey} from './mercator';
+import {tileKey, tileOfKey} from './mercator';
 import {MIN_ZOOM} from './style';
 
 /** Cells 240 m across, about what a phone shows at street zoom. */
@@ -27,7 +27,7 @@ export class Coverage {
         if (key !== last) this.cells.add((last = key));
       }
     }
-    const {north, south} = boxOf(rings);
+    const [, north, , south] = boundsOf(rings);
     for (let y = Math.ceil(north * SCALE - 0.5); y + 0.5 < south * SCALE; y++) {
       const crossings = crossingsAt(rings, (y + 0.5) / SCALE);
       for (let i = 0; i + 1 < crossings.length; i += 2) {

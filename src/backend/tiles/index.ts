@@ -15,7 +15,7 @@ import {
   TILE_POINTS,
 } from './style';
 
-export type TilesOptions = PackageOptions & {dataDir: string};
+type TilesOptions = PackageOptions & {dataDir: string};
 
 /** Publishes the data folder's parcels as tiles. A failure keeps the last set. */
 export async function runTiles({

@@ -1,8 +1,7 @@
 import polylabel from 'polylabel';
 
-import type {Ring} from '../parcels';
+import {boundsOf, type Ring} from '../files/geometry';
 import type {Lettering} from './lettering';
-import {boxOf} from './mercator';
 import {type Level, LEVELS, MIN_ZOOM, TILE_POINTS} from './style';
 
 export type LabelSpot = {x: number; y: number; fromZoom: number};
@@ -27,7 +26,7 @@ export function findLabelSpot(
 
   const sized = rings
     .map(ring => {
-      const {west, north, east, south} = boxOf([ring]);
+      const [west, north, east, south] = boundsOf([ring]);
       return {ring, west, north, width: east - west, height: south - north};
     })
     .sort((a, b) => b.width * b.height - a.width * a.height);

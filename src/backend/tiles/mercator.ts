@@ -1,4 +1,4 @@
-import type {Ring} from '../parcels';
+import type {Ring} from '../files/geometry';
 import {MIN_ZOOM} from './style';
 
 /**
@@ -17,26 +17,6 @@ export function toBlocks(ring: Ring): void {
     ring[i] = (ring[i]! / 360 + 0.5) * BLOCKS_ACROSS;
     ring[i + 1] = (0.5 - Math.atanh(sin) / (2 * Math.PI)) * BLOCKS_ACROSS;
   }
-}
-
-export type Box = {west: number; north: number; east: number; south: number};
-
-export function boxOf(rings: Ring[]): Box {
-  const box = {
-    west: Infinity,
-    north: Infinity,
-    east: -Infinity,
-    south: -Infinity,
-  };
-  for (const ring of rings) {
-    for (let i = 0; i < ring.length; i += 2) {
-      box.west = Math.min(box.west, ring[i]!);
-      box.east = Math.max(box.east, ring[i]!);
-      box.north = Math.min(box.north, ring[i + 1]!);
-      box.south = Math.max(box.south, ring[i + 1]!);
-    }
-  }
-  return box;
 }
 
 /** One number for a tile, up to zoom 20. Sorts by x, then y. */

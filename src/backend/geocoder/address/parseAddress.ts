@@ -1,5 +1,5 @@
 import {findDistrict} from '../../../domain/districts';
-import {type LotNumber, splitPnu} from './lotNumber';
+import {type LotNumber, splitPnu} from '../../lotNumber';
 import {parseRegion, type Region} from './parseRegion';
 import {parseNumber, parseSite, type Site} from './parseSite';
 import {SIGUNGU_BY_CODE} from './sigungu';

@@ -1,4 +1,4 @@
-import {type LotNumber, toLotNumber} from './lotNumber';
+import {type LotNumber, toLotNumber} from '../../lotNumber';
 
 /** What follows the city in an address. Nothing here is checked against data. */
 export type Site = {

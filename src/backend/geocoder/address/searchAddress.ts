@@ -1,5 +1,5 @@
 import {findDistrict} from '../../../domain/districts';
-import {formatLot} from './lotNumber';
+import {formatLot} from '../../lotNumber';
 import {type Address, type Hint, parseAddress} from './parseAddress';
 import {
   looksLikeArea,

@@ -1,5 +1,5 @@
 import type {Point} from '../../../domain/geo';
-import type {LotNumber} from '../address/lotNumber';
+import type {LotNumber} from '../../lotNumber';
 import type {Meaning, Office} from '../places/findAreas';
 import {type Area, centreOf} from '../places/gazetteer';
 import {findLot} from '../points/findLot';

@@ -1,4 +1,4 @@
-import {mainOf, toLotNumber} from '../address/lotNumber';
+import {mainOf, toLotNumber} from '../../lotNumber';
 import type {Site} from '../address/parseSite';
 import type {Gazetteer} from '../places/gazetteer';
 import {isNamed, isWithin, type Scope} from '../places/scope';

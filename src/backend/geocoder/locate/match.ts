@@ -1,6 +1,6 @@
 import type {Point} from '../../../domain/geo';
 import type {Precision} from '../../../domain/project';
-import type {LotNumber} from '../address/lotNumber';
+import type {LotNumber} from '../../lotNumber';
 
 /** The known place that a site means, and where it is if that is known too. */
 export type Match = {

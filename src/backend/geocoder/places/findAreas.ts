@@ -1,4 +1,5 @@
-import {type AdminDong, type Area, type Gazetteer, townKey} from './gazetteer';
+import {type AdminDong, type Area, type Gazetteer} from './gazetteer';
+import {townKey} from './nameIndex';
 import {areasUnder} from './offices';
 import {isWithin, type Scope} from './scope';
 

@@ -1,3 +1,4 @@
+import {groupBy} from '../../groupBy';
 import type {Sigungu} from '../address/sigungu';
 import {type Area, type Gazetteer, splitName} from './gazetteer';
 
@@ -37,12 +38,7 @@ export function addLegalCodes(gazetteer: Gazetteer, rows: LegalCode[]): void {
     link(row, renamed.get(row) ?? gazetteer.ensureArea(row, row.fullName));
   }
 
-  const byDistrict = new Map<string, LegalCode[]>();
-  for (const row of rows) {
-    const siblings = byDistrict.get(row.district) ?? [];
-    byDistrict.set(row.district, siblings);
-    siblings.push(row);
-  }
+  const byDistrict = groupBy(rows, row => row.district);
   // Newest first, so that a chain of changes ends at an area already linked.
   const abolished = rows
     .filter(row => row.abolished !== undefined)

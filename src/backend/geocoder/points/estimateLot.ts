@@ -1,5 +1,5 @@
 import type {Point} from '../../../domain/geo';
-import {type LotNumber, subOf} from '../address/lotNumber';
+import {type LotNumber, subOf} from '../../lotNumber';
 import {type Fix, fixAt, gapBetween, type Neighbours} from './neighbours';
 import {between, metresApart} from './plane';
 import type {NumberedPoint} from './pointTable';

@@ -1,4 +1,4 @@
-import {type LotNumber, mainOf} from '../address/lotNumber';
+import {type LotNumber, mainOf} from '../../lotNumber';
 import {
   findFix,
   type Fix,

@@ -1,4 +1,4 @@
-import type {LotNumber} from '../address/lotNumber';
+import type {LotNumber} from '../../lotNumber';
 import {estimateLot} from './estimateLot';
 import {
   findFix,

@@ -1,5 +1,5 @@
 import type {Point} from '../../../domain/geo';
-import {isMountain, type LotNumber, mainOf} from '../address/lotNumber';
+import {isMountain, type LotNumber, mainOf} from '../../lotNumber';
 import type {NumberedPoint, PointTable} from './pointTable';
 
 /** The known points around a number. Each side is in order of closeness. */

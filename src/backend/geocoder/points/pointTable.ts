@@ -1,5 +1,5 @@
 import type {Point} from '../../../domain/geo';
-import type {LotNumber} from '../address/lotNumber';
+import type {LotNumber} from '../../lotNumber';
 import {metresApart} from './plane';
 
 export type NumberedPoint = Point & {

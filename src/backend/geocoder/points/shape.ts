@@ -1,5 +1,5 @@
 import {type Bounds, type Point, withinBounds} from '../../../domain/geo';
-import type {Ring} from '../../parcels';
+import {boundsOf, type Ring} from '../../files/geometry';
 import {crossingsAt, innerPoint} from '../../parcels/innerPoint';
 import {between, closestOnSegment, metresApart} from './plane';
 
@@ -9,19 +9,11 @@ const STEP_INSIDE_M = 2;
 
 /** A boundary in WGS84. Its rings are outlines and holes alike. */
 export class Shape {
-  readonly bounds: Bounds = [Infinity, Infinity, -Infinity, -Infinity];
+  readonly bounds: Bounds;
   private middle?: Point;
 
   constructor(readonly rings: Ring[]) {
-    const {bounds} = this;
-    for (const ring of rings) {
-      for (let at = 0; at < ring.length; at += 2) {
-        bounds[0] = Math.min(bounds[0], ring[at]!);
-        bounds[1] = Math.min(bounds[1], ring[at + 1]!);
-        bounds[2] = Math.max(bounds[2], ring[at]!);
-        bounds[3] = Math.max(bounds[3], ring[at + 1]!);
-      }
-    }
+    this.bounds = boundsOf(rings);
   }
 
   /** Always inside, even where the shape is bent. */

@@ -1,5 +1,5 @@
+import {type LotNumber, splitPnu} from '../../lotNumber';
 import {type ParcelPoint, readParcelPoints} from '../../parcels';
-import {type LotNumber, splitPnu} from '../address/lotNumber';
 import {parseRegion} from '../address/parseRegion';
 import {parseNumber} from '../address/parseSite';
 import {SIGUNGU_BY_CODE} from '../address/sigungu';

@@ -20,6 +20,11 @@ const READERS = {
   'road-points.csv': readRoadPoints,
 };
 
+export const whatToDownload = (dataDir: string): string =>
+  'Download the cadastre (연속지적도형정보, AL_D002) for Seoul and Gyeonggi from ' +
+  `www.vworld.kr and put the zip files in ${join(dataDir, 'parcels')}. ` +
+  'docs/geocoding.md lists the other files that help.';
+
 /** Reads whichever of `reference/` and `parcels/` the data folder has. */
 export async function readReference(dataDir: string): Promise<Gazetteer> {
   const gazetteer = new Gazetteer();
@@ -32,10 +37,7 @@ export async function readReference(dataDir: string): Promise<Gazetteer> {
   }
   if (!gazetteer.areas.some(hasPosition) && gazetteer.roads.isEmpty) {
     throw new OperatorError(
-      `${dataDir} has no reference data to place addresses with. Download the ` +
-        'cadastre (연속지적도형정보, AL_D002) for Seoul and Gyeonggi from ' +
-        `www.vworld.kr and put the zip files in ${join(dataDir, 'parcels')}. ` +
-        'docs/geocoding.md lists the other files that help.',
+      `${dataDir} has no reference data to place addresses with. ${whatToDownload(dataDir)}`,
     );
   }
   nameUnnamed(gazetteer);

@@ -2,7 +2,7 @@ import {type Point, REGION_BOUNDS, withinBounds} from '../../../domain/geo';
 import {numberReader} from '../../files/numbers';
 import {readTable} from '../../files/table';
 import {namingFile, readBytes} from '../../files/text';
-import {toLotNumber} from '../address/lotNumber';
+import {toLotNumber} from '../../lotNumber';
 import {type Sigungu, sigunguOfRow} from '../address/sigungu';
 import type {Gazetteer} from '../places/gazetteer';
 import type {PointTable} from '../points/pointTable';

@@ -1,13 +1,8 @@
-import {hash} from 'node:crypto';
-
-import type {Draft} from '../feeds/feed';
 import {rankOf} from '../feeds/stages';
-import {compareText} from '../feeds/text';
-import {groupBy} from './groupBy';
-import {lotKey, nameKey} from './keys';
+import {groupBy} from '../groupBy';
 import type {KnownZone} from './registry';
 
-type Sighting = KnownZone & {label: string; lot: string};
+export type Sighting = KnownZone & {label: string; lot: string};
 
 type Rule = {
   /** Zones are candidates for each other when this is the same and not empty. */
@@ -67,37 +62,11 @@ const RULES: Rule[] = [
   },
 ];
 
-function describe({
-  code,
-  district,
-  name,
-  address,
-  stage,
-  milestones,
-}: Draft): KnownZone {
-  const seenAs = hash('sha1', [code, district, name, address].join('\n')).slice(
-    0,
-    10,
-  );
-  const since = milestones[0]?.date ?? '';
-  return {
-    key: '',
-    code,
-    district,
-    name,
-    address,
-    stage,
-    since,
-    seenAs,
-    listed: true,
-  };
-}
-
-function sight(zone: KnownZone): Sighting {
-  return {...zone, label: nameKey(zone), lot: lotKey(zone)};
-}
-
-function link(known: Sighting[], seen: Sighting[]): Map<Sighting, Sighting> {
+/** For each zone seen now, the known zone that it is. */
+export function linkZones(
+  known: Sighting[],
+  seen: Sighting[],
+): Map<Sighting, Sighting> {
   const links = new Map<Sighting, Sighting>();
   const taken = new Set<Sighting>();
   for (const {keyOf, accepts} of RULES) {
@@ -120,61 +89,4 @@ function link(known: Sighting[], seen: Sighting[]): Map<Sighting, Sighting> {
     }
   }
   return links;
-}
-
-/** Gives each zone its key, in the order of `zones`, and the registry to keep. */
-export function identifyZones(
-  zones: Draft[],
-  registry: KnownZone[],
-): {keys: string[]; registry: KnownZone[]} {
-  const seen = zones.map(zone => sight(describe(zone)));
-  const links = link(registry.map(sight), seen);
-  const used = new Set(registry.map(zone => zone.key));
-  const inOrder = seen.toSorted((a, b) =>
-    compareText(a.lot + a.code + a.name, b.lot + b.code + b.name),
-  );
-  for (const zone of inOrder) {
-    const old = links.get(zone);
-    if (old) {
-      zone.key = old.key;
-      // A download has no code, and a false address is dropped: remember both.
-      zone.code ||= old.code;
-      zone.address ||= old.address;
-      continue;
-    }
-    const first = `${zone.district}:${zone.name.replace(/\s/g, '')}`;
-    zone.key = first;
-    for (let n = 2; used.has(zone.key); n++) zone.key = `${first}~${n}`;
-    used.add(zone.key);
-  }
-
-  const keys = seen.map(zone => zone.key);
-  const listed = new Set(keys);
-  const gone = registry.filter(zone => !listed.has(zone.key));
-  return {
-    keys,
-    registry: [
-      ...seen.map(({label, lot, ...zone}) => zone),
-      ...gone.map(zone => ({...zone, listed: false})),
-    ].sort((a, b) => compareText(a.key, b.key)),
-  };
-}
-
-/** A work's key is its code, with any zeros that a spreadsheet took off its front. */
-export function identifyWorks(
-  works: Draft[],
-  paddedCodes: string[],
-): {keys: string[]; paddedCodes: string[]} {
-  const codes = works.map(work => work.code);
-  const padded = codes.filter(code => /^0\d+$/.test(code));
-  const originals = groupBy(padded.length === 0 ? paddedCodes : [], code =>
-    code.replace(/^0+/, ''),
-  );
-  return {
-    keys: codes.map(code => {
-      const [original, rival] = originals.get(code) ?? [];
-      return original && !rival ? original : code;
-    }),
-    paddedCodes: padded.length === 0 ? paddedCodes : padded.sort(),
-  };
 }
