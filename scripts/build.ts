@@ -46,7 +46,7 @@ await buildIfChanged(
 );
 await buildIfChanged(
   {
-    inputs: [...COMMON_INPUTS, 'src/frontend', 'messages'],
+    inputs: [...COMMON_INPUTS, 'src/frontend', 'messages', 'patches'],
     stamp: `${WEB}/.inputs`,
   },
   buildWeb,
