@@ -9,6 +9,7 @@ import {createRequire} from 'node:module';
 
 import {isStage, PHASES} from '../src/domain/stage';
 import {
+  ARC,
   DIGIT,
   GROUP_COLORS,
   GROUPS,
@@ -96,28 +97,22 @@ for (const digit of '0123456789') {
 }
 
 for (const group of GROUPS) {
-  draw(
-    `markers/arc-${group}`,
-    RING.radius * 2,
-    RING.radius * 2,
-    IMAGE_SCALE,
-    context => {
-      // A little longer than its share, so that no seam shows between two arcs.
-      const sweep = (2 * Math.PI) / RING.arcs + 0.05;
-      Object.assign(context, {
-        strokeStyle: GROUP_COLORS[group],
-        lineWidth: RING.width,
-      });
-      context.arc(
-        0,
-        0,
-        RING.radius - RING.width / 2,
-        -Math.PI / 2,
-        sweep - Math.PI / 2,
-      );
-      context.stroke();
-    },
-  );
+  draw(`markers/arc-${group}`, ARC.width, ARC.height, IMAGE_SCALE, context => {
+    // A little longer than its share, so that no seam shows between two arcs.
+    const reach = Math.PI / RING.arcs + 0.025;
+    Object.assign(context, {
+      strokeStyle: GROUP_COLORS[group],
+      lineWidth: RING.width,
+    });
+    context.arc(
+      0,
+      -ARC.offset,
+      RING.radius - RING.width / 2,
+      -Math.PI / 2 - reach,
+      -Math.PI / 2 + reach,
+    );
+    context.stroke();
+  });
 }
 
 for (const phase of PHASES.filter(one => !isStage(one))) {

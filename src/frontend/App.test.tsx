@@ -34,9 +34,9 @@ describe('first launch', () => {
     expect(phone.location.asked).toBe(1);
     expect(
       featuresOf('projects')
-        .map(({properties}) => properties.name)
+        .map(({geometry}) => geometry.coordinates)
         .sort(),
-    ).toEqual(PROJECTS.map(({name}) => name).sort());
+    ).toEqual(PROJECTS.map(({lng, lat}) => [lng, lat]).sort());
   });
 
   test('Back, a relaunch and a notification do not get past the disclaimer', async () => {

@@ -1,6 +1,7 @@
 import {useQueries, useQuery, type UseQueryResult} from '@tanstack/react-query';
 
 import {type Dataset, DATASETS} from '../../domain/dataset';
+import type {Outlines} from '../../domain/outlines';
 import {useServices} from '../contexts/ServicesContext';
 import type {LoadedDataset} from '../lib/data/cache';
 import {PUBLISHED} from '../lib/data/queries';
@@ -31,6 +32,11 @@ export function useDatasets(): Results {
   return Object.fromEntries(
     DATASETS.map((dataset, index) => [dataset, results[index]]),
   ) as Results;
+}
+
+export function useOutlines(): Outlines | undefined {
+  const {queries} = useServices();
+  return useQuery({...queries.outlines, enabled: false}).data?.outlines;
 }
 
 export type SyncState = {

@@ -7,6 +7,7 @@ import {districtLabel} from '../lib/labels';
 import {DRAWS_LATIN_OFFLINE} from '../lib/map/engine';
 import {outlineOverlays} from '../lib/map/outlineOverlays';
 import type {Base, Overlay} from '../lib/map/types';
+import {useOutlines} from './useDatasets';
 
 export type MapBase = {base: Base; ground: Overlay[]; onBaseFailed: () => void};
 
@@ -14,8 +15,7 @@ export type MapBase = {base: Base; ground: Overlay[]; onBaseFailed: () => void};
 export function useMapBase(wanted: Exclude<Base, 'outline'>): MapBase {
   const intl = useIntl();
   const {config, queries} = useServices();
-  const outlines = useQuery({...queries.outlines, enabled: false}).data
-    ?.outlines;
+  const outlines = useOutlines();
 
   // Each answer from the backend shows a working network, and earns a new try.
   const {dataUpdatedAt} = useQuery({...queries.manifest, enabled: false});

@@ -2,7 +2,7 @@ import type {ExpressionSpecification} from 'maplibre-gl';
 
 import {colors} from '../theme';
 import {ALWAYS_SHOWN, COUNT, countLayers} from './countLayers';
-import {GROUPS, RING} from './groups';
+import {ARC, GROUPS, RING} from './groups';
 import type {Layer} from './types';
 
 export const IS_CLUSTER: ExpressionSpecification = ['has', 'point_count'];
@@ -45,7 +45,9 @@ function arcLayer(arc: number): Layer {
         ...choices,
         'arc-other',
       ] as ExpressionSpecification,
-      'icon-rotate': (arc * 360) / RING.arcs,
+      // The offset turns with the image.
+      'icon-offset': [0, ARC.offset],
+      'icon-rotate': ((arc + 0.5) * 360) / RING.arcs,
       'icon-size': SCALE,
     },
   };

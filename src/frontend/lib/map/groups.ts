@@ -40,5 +40,7 @@ export const GROUP_COLORS: Record<Group, string> = {
 
 /** The sizes that the marker images are drawn to, in points. */
 export const RING = {radius: 21, width: 5.5, arcs: 12};
+/** An arc's image is only the top of the ring, so that little is overdrawn. */
+export const ARC = {width: 14, height: 8, offset: -17.5};
 export const DIGIT = {width: 8, height: 14};
 export const IMAGE_SCALE = 3;

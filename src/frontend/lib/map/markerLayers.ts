@@ -2,22 +2,22 @@ import type {ExpressionSpecification} from 'maplibre-gl';
 
 import {STAGES} from '../../../domain/stage';
 import {colors, phaseColors} from '../theme';
-import {STREET_ZOOM} from './camera';
+
 import {IS_CLUSTER} from './clusterLayers';
 import {ALWAYS_SHOWN, COUNT, countLayers} from './countLayers';
 import type {Layer} from './types';
 
 const SINGLE: ExpressionSpecification = ['!', IS_CLUSTER];
-const WORK: ExpressionSpecification = [
-  'all',
-  SINGLE,
-  ['==', ['get', 'work'], true],
+const HAS_STAGE: ExpressionSpecification = [
+  'any',
+  ...STAGES.map((stage): ExpressionSpecification => [
+    '==',
+    ['get', 'phase'],
+    stage,
+  ]),
 ];
-const ZONE: ExpressionSpecification = [
-  'all',
-  SINGLE,
-  ['==', ['get', 'work'], false],
-];
+const WORK: ExpressionSpecification = ['all', SINGLE, ['!', HAS_STAGE]];
+const ZONE: ExpressionSpecification = ['all', SINGLE, HAS_STAGE];
 const SHARED: ExpressionSpecification = ['all', SINGLE, ['>', COUNT, 1]];
 const BADGE_SHIFT: [number, number] = [12, -12];
 
@@ -96,29 +96,3 @@ export const MARKER_LAYERS: Layer[] = [
     shift: BADGE_SHIFT,
   }),
 ];
-
-export function nameLayer(font: string[]): Layer {
-  return {
-    id: 'name',
-    type: 'symbol',
-    minzoom: STREET_ZOOM,
-    layout: {
-      'text-field': [
-        'case',
-        ['>', COUNT, 1],
-        ['concat', ['get', 'name'], ' +', ['to-string', ['-', COUNT, 1]]],
-        ['get', 'name'],
-      ],
-      'text-font': font,
-      'text-size': 13,
-      'text-anchor': 'top',
-      'text-offset': [0, 1.35],
-      'text-max-width': 11,
-    },
-    paint: {
-      'text-color': colors.ink,
-      'text-halo-color': colors.white,
-      'text-halo-width': 2,
-    },
-  };
-}

@@ -3,7 +3,6 @@ import type {Feature, FeatureCollection, Point as PointGeometry} from 'geojson';
 import type {Point} from '../../../domain/geo';
 import {
   isPlaced,
-  isWork,
   type PlacedProject,
   type Precision,
   type Project,
@@ -11,22 +10,23 @@ import {
 import {type Phase, phaseOf} from '../../../domain/stage';
 import {type Group, GROUP_OF} from './groups';
 
-/** One marker for each point. `n` and the groups count the projects on it. */
-export type MarkerProperties = Partial<Record<Group, number>> & {
+/**
+ * One marker for each point. `n` and the groups count the projects on it. Each
+ * property is sent to the map for every marker, at every change of filter.
+ */
+type MarkerProperties = Partial<Record<Group, number>> & {
   key: string;
   n: number;
-  name: string;
   phase: Phase;
-  work: boolean;
   precision: Precision;
 };
+
+type Marker = Feature<PointGeometry, MarkerProperties>;
 
 export type Markers = {
   data: FeatureCollection<PointGeometry, MarkerProperties>;
   byKey: Map<string, PlacedProject[]>;
 };
-
-const NAME_LENGTH = 20;
 
 export function pointFeature<Properties extends object>(
   {lat, lng}: Point,
@@ -44,23 +44,19 @@ export function markerKey({lat, lng}: Point): string {
 }
 
 /** A shared point looks like a project that is still under way, if it has one. */
-function toMarker(
-  key: string,
-  projects: PlacedProject[],
-): Feature<PointGeometry, MarkerProperties> {
-  const lead =
+export function leadOf(projects: PlacedProject[]): PlacedProject {
+  return (
     projects.find(project => GROUP_OF[phaseOf(project)] !== 'other') ??
-    projects[0]!;
-  const {name} = lead;
+    projects[0]!
+  );
+}
+
+function toMarker(projects: PlacedProject[]): Marker {
+  const lead = leadOf(projects);
   const properties: MarkerProperties = {
-    key,
+    key: markerKey(lead),
     n: projects.length,
-    name:
-      name.length > NAME_LENGTH
-        ? `${[...name].slice(0, NAME_LENGTH - 1).join('')}…`
-        : name,
     phase: phaseOf(lead),
-    work: isWork(lead),
     precision: lead.precision ?? 'area',
   };
   for (const project of projects) {
@@ -70,17 +66,26 @@ function toMarker(
   return pointFeature(lead, properties);
 }
 
+/** Most projects have a point to themselves, whose marker no filter changes. */
+const loneMarkers = new WeakMap<PlacedProject, Marker>();
+
+function loneMarker(project: PlacedProject): Marker {
+  let marker = loneMarkers.get(project);
+  if (!marker) loneMarkers.set(project, (marker = toMarker([project])));
+  return marker;
+}
+
 export function toMarkers(projects: Project[]): Markers {
   const byKey = new Map<string, PlacedProject[]>();
   for (const project of projects) {
     if (!isPlaced(project)) continue;
-    const key = markerKey(project);
+    const {key} = loneMarker(project).properties;
     const sharing = byKey.get(key);
     if (sharing) sharing.push(project);
     else byKey.set(key, [project]);
   }
-  const features = Array.from(byKey, ([key, sharing]) =>
-    toMarker(key, sharing),
+  const features = Array.from(byKey.values(), sharing =>
+    sharing.length === 1 ? loneMarker(sharing[0]!) : toMarker(sharing),
   );
   return {data: {type: 'FeatureCollection', features}, byKey};
 }

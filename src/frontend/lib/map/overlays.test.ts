@@ -10,13 +10,9 @@ import {cadastralOverlays, coveredBoxes} from './cadastral';
 import {CLUSTER_LAYERS} from './clusterLayers';
 import {MARKER_IMAGES} from './images';
 import {toMarkers} from './markers';
+import {namesOverlay} from './namesOverlay';
 import {OUTLINE_STYLE, outlineOverlays} from './outlineOverlays';
-import {
-  namesOverlay,
-  projectsOverlay,
-  selectionOverlay,
-  userOverlay,
-} from './overlays';
+import {projectsOverlay, selectionOverlay, userOverlay} from './overlays';
 
 /** The images that a cluster draws, left to right. */
 function imagesOf(prefix: string, sums: object): string[] {
@@ -30,7 +26,7 @@ function imagesOf(prefix: string, sums: object): string[] {
   )
     .map(({layout}) => ({
       image: evaluate(layout['icon-image']),
-      x: layout['icon-offset'] ? evaluate(layout['icon-offset'])[0] : 0,
+      x: layout['icon-rotate'] ?? evaluate(layout['icon-offset'])[0],
     }))
     .sort((a, b) => a.x - b.x)
     .map(({image}) => image);

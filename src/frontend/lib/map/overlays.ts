@@ -4,8 +4,8 @@ import type {Point} from '../../../domain/geo';
 import {colors} from '../theme';
 import {STREET_ZOOM} from './camera';
 import {CLUSTER_LAYERS, CLUSTER_SUMS} from './clusterLayers';
-import {LABEL_FONT} from './engine';
-import {MARKER_LAYERS, nameLayer} from './markerLayers';
+
+import {MARKER_LAYERS} from './markerLayers';
 import {type Markers, pointFeature} from './markers';
 import type {Layer, Overlay} from './types';
 
@@ -42,13 +42,6 @@ export function projectsOverlay({data}: Markers): Overlay {
     },
     layers: PROJECT_LAYERS,
   };
-}
-
-const NAME_LAYERS = [nameLayer(LABEL_FONT)];
-
-/** Its own source: a tile waits for its glyphs, and markers must not. */
-export function namesOverlay(markers: Markers | null): Overlay {
-  return shapes('names', markers?.data.features ?? [], NAME_LAYERS);
 }
 
 const SELECTION_LAYERS: Layer[] = [

@@ -1,4 +1,3 @@
-import {useQuery} from '@tanstack/react-query';
 import {type ReactNode, useEffect, useMemo, useRef, useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useStore} from 'zustand';
@@ -7,13 +6,14 @@ import {MapCanvas} from '../../components/MapCanvas';
 import type {MapHandle} from '../../components/MapCanvas/props';
 import {useServices} from '../../contexts/ServicesContext';
 import {useProjectQuery} from '../../hooks/useCatalogue';
+import {useOutlines} from '../../hooks/useDatasets';
 import {useFilter} from '../../hooks/useFilter';
 import {useLocation} from '../../hooks/useLocation';
 import {useMapBase} from '../../hooks/useMapBase';
 import {STREET_ZOOM} from '../../lib/map/camera';
 import {toMarkers} from '../../lib/map/markers';
+import {namesOverlay} from '../../lib/map/namesOverlay';
 import {
-  namesOverlay,
   projectsOverlay,
   selectionOverlay,
   userOverlay,
@@ -32,11 +32,10 @@ import {useSelection} from './useSelection';
 const MARGIN = 28;
 
 export function ProjectMap(): ReactNode {
-  const {settings, queries} = useServices();
+  const {settings} = useServices();
   const layer = useStore(settings.state, state => state.mapLayer);
   const mapBase = useMapBase(layer === 'satellite' ? 'satellite' : 'streets');
-  const outlines = useQuery({...queries.outlines, enabled: false}).data
-    ?.outlines;
+  const outlines = useOutlines();
   const {position} = useLocation();
 
   const filter = useFilter();
