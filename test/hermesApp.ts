@@ -75,7 +75,7 @@ function words(languageCode: string) {
   return {
     messages,
     day: describe.formatDay(intl, projects[0].updatedAt),
-    time: intl.formatTime(0),
+    time: describe.formatClock(intl, 0),
     rows: projects.map(project => [
       describe.describePlaceAndType(intl, project),
       describe.describePhase(intl, project),

@@ -17,6 +17,7 @@ const config: ExpoConfig = {
   slug: 'redevmap',
   version,
   platforms: ['android', 'ios', 'web'],
+  experiments: {reactCompiler: true},
   orientation: 'portrait',
   icon: './assets/icon.png',
   locales: {

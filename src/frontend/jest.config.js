@@ -14,6 +14,8 @@ const ES_MODULES = [
   'react-error-boundary',
 ];
 
+const SOURCE = '\\.[jt]sx?$';
+
 function project(platform, testMatch) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   // Watch plugins are no option of a project.
@@ -23,6 +25,19 @@ function project(platform, testMatch) {
     displayName: platform,
     rootDir: __dirname,
     testMatch,
+    transform: {
+      ...preset.transform,
+      // As Metro builds the app.
+      [SOURCE]: [
+        'babel-jest',
+        {
+          caller: {
+            ...preset.transform[SOURCE][1].caller,
+            supportsReactCompiler: true,
+          },
+        },
+      ],
+    },
     resolver: 'react-native-worklets/jest/resolver',
     moduleNameMapper: {
       ...preset.moduleNameMapper,

@@ -34,6 +34,9 @@ const m = defineMessages({
   },
 });
 
+/** The least, at any text size. */
+export const ROW_HEIGHT = 100;
+
 const NO_TERMS: Term[] = [];
 
 type Props = Pick<
@@ -122,7 +125,7 @@ export const rowStyles = StyleSheet.create({
   },
   main: {
     flex: 1,
-    minHeight: 80,
+    minHeight: ROW_HEIGHT,
     paddingLeft: GUTTER,
     paddingRight: 4,
     paddingVertical: 12,

@@ -42,11 +42,19 @@ export function joinFacts(...facts: (string | null | false)[]): string {
   return facts.filter(Boolean).join(' · ');
 }
 
+// Not set on `intl` itself, which would merge it anew into every message.
+const timeZone = 'Asia/Seoul';
+
+export function formatClock(intl: IntlShape, moment: number): string {
+  return intl.formatTime(moment, {timeZone});
+}
+
 export function formatDay(intl: IntlShape, moment: string | number): string {
   return intl.formatDate(moment, {
     year: 'numeric',
     month: intl.locale === 'ko' ? 'long' : 'short',
     day: 'numeric',
+    timeZone,
   });
 }
 

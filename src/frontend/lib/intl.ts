@@ -14,6 +14,5 @@ export function createDeviceIntl(locales = getLocales()): IntlShape {
     defaultLocale: 'en',
     // English stands in each message's own `defaultMessage`.
     messages: locale === 'ko' ? korean : {},
-    timeZone: 'Asia/Seoul',
   });
 }

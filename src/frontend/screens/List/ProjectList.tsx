@@ -1,50 +1,80 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {type ReactNode, useEffect, useMemo, useRef} from 'react';
+import {type ReactNode, useEffect, useMemo, useRef, useState} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import type {FilterState} from '../../../domain/filter';
 import type {Point} from '../../../domain/geo';
 import type {Project} from '../../../domain/project';
 import {parseTerms} from '../../../domain/search/terms';
-import {ProjectRow} from '../../components/ProjectRow';
+import {ProjectRow, ROW_HEIGHT} from '../../components/ProjectRow';
 import {useProjectActions} from '../../components/useProjectActions';
+import {useSettled} from './useSettled';
 
 /** A new result must start at its top, not stay with a row of the last one. */
 const NO_ANCHORING = {disabled: true};
 
-/** As on phones. A browser's default is twice that, which slows every keystroke. */
+/** As on phones. A browser's default is twice that. */
 const DRAW_DISTANCE = 250;
+
+const NONE: Project[] = [];
 
 type Props = {projects: Project[]; filter: FilterState; origin: Point | null};
 
+/**
+ * The first screenful is plain rows, and the recycled rest follows at a scroll
+ * or a pause. Recycling measures its rows in several passes and keeps a layout
+ * for every project, which a keystroke should not wait for.
+ */
 export function ProjectList({projects, filter, origin}: Props): ReactNode {
   const list = useRef<FlashListRef<Project>>(null);
-  const {sheet, ...actions} = useProjectActions();
+  const {sheet, onOpen, onViewOnSite} = useProjectActions();
   const terms = useMemo(() => parseTerms(filter.query), [filter.query]);
+  const [settled, settle] = useSettled(filter);
+
+  const [height, setHeight] = useState(useWindowDimensions().height);
+  // Always past the bottom edge, so that there is something to scroll to.
+  const screenful = Math.floor(height / ROW_HEIGHT) + 1;
+  const rest = useMemo(
+    () => (settled ? projects.slice(screenful) : NONE),
+    [settled, projects, screenful],
+  );
 
   useEffect(() => {
     list.current?.scrollToOffset({offset: 0, animated: false});
   }, [filter]);
 
+  const row = (project: Project, key?: number) => (
+    <ProjectRow
+      key={key}
+      project={project}
+      origin={origin}
+      terms={terms}
+      onOpen={onOpen}
+      onViewOnSite={onViewOnSite}
+    />
+  );
+
   return (
-    <>
+    <View
+      style={styles.list}
+      onLayout={({nativeEvent: {layout}}) =>
+        layout.height > 0 && setHeight(layout.height)
+      }>
       <FlashList
         ref={list}
         testID="project-list"
-        data={projects}
+        ListHeaderComponent={<>{projects.slice(0, screenful).map(row)}</>}
+        data={rest}
+        renderItem={({item}) => row(item)}
+        onScroll={settle}
         drawDistance={DRAW_DISTANCE}
         maintainVisibleContentPosition={NO_ANCHORING}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        renderItem={({item}) => (
-          <ProjectRow
-            project={item}
-            origin={origin}
-            terms={terms}
-            {...actions}
-          />
-        )}
       />
       {sheet}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({list: {flex: 1}});

@@ -1,5 +1,5 @@
 import {type RouteProp, useRoute} from '@react-navigation/native';
-import type {ReactNode} from 'react';
+import {type ReactNode, useEffect} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 
@@ -35,8 +35,14 @@ function Results() {
   const store = useServices().filter;
   const {params} = useRoute<RouteProp<TabRoutes, 'List'>>();
   const filter = useFilter();
-  const {catalogue, ...query} = useProjectQuery();
+  const {catalogue, prepareSearch, ...query} = useProjectQuery();
   const {position} = useLocation();
+
+  // Ready before the first keystroke, but after the first rows.
+  useEffect(() => {
+    const idle = setTimeout(prepareSearch, 100);
+    return () => clearTimeout(idle);
+  }, [prepareSearch]);
 
   // "Near me" lapses when the permission is taken away.
   const sort = filter.sort === 'distance' && !position ? 'stage' : filter.sort;
@@ -66,18 +72,22 @@ function Results() {
           </View>
         </View>
       </View>
-      {empty ? (
-        <EmptyState icon="magnify" {...empty} />
-      ) : (
-        <>
-          {uncovered && <Notice icon="information-outline" text={uncovered} />}
-          <ProjectList
-            projects={query.sorted(matches, sort, position)}
-            filter={filter}
-            origin={position}
-          />
-        </>
+      {uncovered && !empty && (
+        <Notice icon="information-outline" text={uncovered} />
       )}
+      <View style={styles.screen}>
+        <ProjectList
+          projects={query.sorted(matches, sort, position)}
+          filter={filter}
+          origin={position}
+        />
+        {/* Over the list, since mounting one anew is slow. */}
+        {empty && (
+          <View style={StyleSheet.absoluteFill}>
+            <EmptyState icon="magnify" {...empty} />
+          </View>
+        )}
+      </View>
     </View>
   );
 }

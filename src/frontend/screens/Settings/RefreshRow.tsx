@@ -5,7 +5,7 @@ import {Spinner} from '../../components/Loading';
 import {Row} from '../../components/Row';
 import {useRefresh, useSyncState} from '../../hooks/useDatasets';
 import {defineMessages} from '../../lib/defineMessages';
-import {formatDay} from '../../lib/describe';
+import {formatClock, formatDay} from '../../lib/describe';
 import {showToast} from '../../lib/toast';
 
 const m = defineMessages({
@@ -58,7 +58,7 @@ export function RefreshRow(): ReactNode {
           ? intl.formatMessage(m.never)
           : intl.formatMessage(m.last, {
               date: formatDay(intl, syncedAt),
-              time: intl.formatTime(syncedAt),
+              time: formatClock(intl, syncedAt),
             })
       }
       trailing={busy && <Spinner />}
