@@ -54,7 +54,7 @@ function logic() {
     [...countNewWorks(projects, new Set(), ['마포구'])],
     projects.map(project => [
       highlight(project.name, parseTerms('장ㅇ')),
-      revealing(project, lost),
+      revealing(catalogue, project, lost),
       timelineOf(project),
       monthsInStage(project),
       scheduleOf(project, Date.UTC(2026, 5)),

@@ -89,7 +89,11 @@ export function plainlyMatches(project: Project, query: string): boolean {
 
 const phase = ({stage, status}: Project) => stage ?? status ?? 'no_status';
 
-export function plainlyPasses(project: Project, filter: FilterState): boolean {
+export function plainlyPasses(
+  project: Project,
+  filter: FilterState,
+  all: Project[],
+): boolean {
   const works = filter.datasets.includes('seoul_construction');
   const gyeonggi = filter.datasets.includes('gyeonggi_renewal');
   const seoul = filter.datasets.includes('seoul_renewal');
@@ -103,8 +107,13 @@ export function plainlyPasses(project: Project, filter: FilterState): boolean {
     allows(filter.types.filter(ofZones(RENEWAL_TYPES)), project.type) &&
     allows(works ? filter.authorities : [], project.orderingAuthority) &&
     allows(
-      filter.districts.filter(name =>
-        name.endsWith('구') ? seoul || works : gyeonggi,
+      filter.districts.filter(
+        name =>
+          (name.endsWith('구') ? seoul || works : gyeonggi) ||
+          all.some(
+            ({dataset, district}) =>
+              district === name && filter.datasets.includes(dataset),
+          ),
       ),
       project.district,
     ) &&

@@ -9,6 +9,9 @@ export type Dataset = (typeof DATASETS)[number];
 /** The dataset of public works. The other two hold renewal zones. */
 export const WORKS_DATASET = 'seoul_construction' satisfies Dataset;
 
+/** The province's own dataset. The other two are Seoul's. */
+export const GYEONGGI_DATASET = 'gyeonggi_renewal' satisfies Dataset;
+
 /** Each dataset's page on its provider's portal. */
 export const DATASET_PAGES: Record<Dataset, string> = {
   seoul_renewal:

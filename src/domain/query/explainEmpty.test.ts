@@ -92,6 +92,7 @@ test.each<[Partial<Criteria>, string[]]>([
   [{query: '수원'}, []],
   [{query: '남양주시청'}, []],
   [{districts: ['여주시'], datasets: ['seoul_renewal']}, []],
+  [{districts: ['김포시'], datasets: ['seoul_construction']}, []],
 ])('%j asks for the uncovered %j', (change, names) => {
   const uncovered = uncoveredDistricts(catalogue, {
     ...DEFAULT_FILTER,

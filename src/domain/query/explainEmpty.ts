@@ -1,4 +1,4 @@
-import {type Dataset, DATASETS} from '../dataset';
+import {type Dataset, DATASETS, GYEONGGI_DATASET} from '../dataset';
 import {type District, GYEONGGI_DISTRICTS} from '../districts';
 import {type Criteria, NO_FACETS} from '../filter';
 import {placeIn} from '../locality';
@@ -26,7 +26,7 @@ export function explainEmpty(
   criteria: Criteria,
 ): EmptyCause {
   const datasets: Dataset[] = [...DATASETS];
-  const active = activeFacets(criteria);
+  const active = activeFacets(catalogue, criteria);
   const found = searchPositions(catalogue, catalogue.positions, criteria.query);
 
   function attempt(cause: EmptyCause['cause'], remedy: Partial<Criteria>) {
@@ -61,8 +61,6 @@ export function explainEmpty(
     : attempt('search', {query: ''});
 }
 
-const PROVINCE = 'gyeonggi_renewal';
-
 /** The Gyeonggi cities that were picked or typed, and that have no rows. */
 export function uncoveredDistricts(
   catalogue: Catalogue,
@@ -73,7 +71,9 @@ export function uncoveredDistricts(
     .toLowerCase()
     .split(/\s+/)
     .map(word => word.replace(/-?(si|gun)$/, ''));
-  const {districts} = activeFacets(criteria);
+  const districts = criteria.datasets.includes(GYEONGGI_DATASET)
+    ? criteria.districts
+    : [];
   const asked = GYEONGGI_DISTRICTS.filter(
     ({name, english}) =>
       districts.includes(name) ||
@@ -82,9 +82,12 @@ export function uncoveredDistricts(
       ),
   );
   // With the province not loaded, nothing is known about its rows.
-  if (asked.length === 0 || !catalogue.holders('datasets').has(PROVINCE))
+  if (
+    asked.length === 0 ||
+    !catalogue.holders('datasets').has(GYEONGGI_DATASET)
+  )
     return [];
   return asked.filter(
-    ({name}) => !isHeld(catalogue, [PROVINCE], 'districts', name),
+    ({name}) => !isHeld(catalogue, [GYEONGGI_DATASET], 'districts', name),
   );
 }

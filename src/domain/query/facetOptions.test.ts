@@ -46,6 +46,17 @@ test('every district of the switched-on regions is offered, even with no rows', 
   expect(gyeonggi).toEqual(expect.arrayContaining(['수원시 1', '가평군 0']));
 });
 
+test('with works alone, so are the Gyeonggi cities that hold some', () => {
+  const catalogue = createCatalogue([
+    makeZone({dataset: 'gyeonggi_renewal', district: '수원시'}),
+    makeWork({district: '남양주시'}),
+  ]);
+  const works = {...DEFAULT_FILTER, datasets: ['seoul_construction' as const]};
+  expect(facetOptions(catalogue, works, 'districts').slice(25)).toEqual([
+    {value: '남양주시', count: 1},
+  ]);
+});
+
 test('a switched-off dataset offers nothing', () => {
   const change = {datasets: ['seoul_renewal'], authorities: ['중구청']};
   expect(options('authorities', change)).toEqual([]);
@@ -66,7 +77,7 @@ test('a count is what picking that option gives, and a choice can be unticked', 
       const values = options.map(({value}) => value);
       expect(new Set(values).size).toBe(values.length);
       expect(values).toEqual(
-        expect.arrayContaining(activeFacets(filter)[facet]),
+        expect.arrayContaining(activeFacets(catalogue, filter)[facet]),
       );
     }),
   );

@@ -19,8 +19,8 @@ const FIXED = {
 
 /**
  * The values that the switched-on data has for a facet, each with how many
- * projects it would give under the search and the other facets. Districts are
- * all offered, so that one with no rows can say so.
+ * projects it would give under the search and the other facets. A region's
+ * districts are all offered, so that one with no rows can say so.
  */
 export function facetOptions(
   catalogue: Catalogue,
@@ -42,7 +42,7 @@ export function facetOptions(
     .sort(compareNames);
 
   return [...fixed, ...rest]
-    .filter(value => appliesTo(datasets, facet, value))
+    .filter(value => appliesTo(catalogue, datasets, facet, value))
     .filter(
       value =>
         (facet === 'districts' && fixed.includes(value)) ||

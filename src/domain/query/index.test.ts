@@ -104,6 +104,16 @@ test.each<[string, Partial<FilterState>, string]>([
   expect(list(MIXED, {...change, sort: 'name'})).toBe(names);
 });
 
+test("a Gyeonggi city filters Seoul's works only if some lie in it", () => {
+  const projects = [...MIXED, makeWork({name: '사', district: '남양주시'})];
+  const works = {
+    datasets: ['seoul_construction' as const],
+    sort: 'name' as const,
+  };
+  expect(list(projects, {...works, districts: ['남양주시']})).toBe('사');
+  expect(list(projects, {...works, districts: ['수원시']})).toBe('라 바 사');
+});
+
 test('Map and List get the very same arrays while nothing changes', () => {
   const query = createQuery(createCatalogue(MIXED));
   const matches = query.matches(DEFAULT_FILTER);
@@ -130,7 +140,7 @@ test('the query agrees with the plain one through any run of changes', () => {
         const {sort, origin} = state;
         const wanted = datasets
           .flat()
-          .filter(project => plainlyPasses(project, state))
+          .filter(project => plainlyPasses(project, state, datasets.flat()))
           .filter(project => plainlyMatches(project, state.query));
         expect(query.sorted(query.matches(state), sort, origin)).toEqual(
           plainlySorted(wanted, state, origin),
@@ -164,7 +174,7 @@ test('any project can be revealed, and one that shows changes no filter', () => 
       const catalogue = createCatalogue(...datasets);
       const shown = select(catalogue, filter);
       catalogue.projects.slice(0, 10).forEach((project, at) => {
-        const change = revealing(project, filter);
+        const change = revealing(catalogue, project, filter);
         expect(select(catalogue, {...filter, ...change})).toContain(at);
         expect(Object.keys(change).length === 0).toBe(shown.includes(at));
         expect(catalogue.byId().get(project.id)).toBe(project);

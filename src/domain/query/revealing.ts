@@ -1,14 +1,16 @@
 import {type Criteria, NO_FACETS} from '../filter';
 import type {Project} from '../project';
-import {createCatalogue} from './catalogue';
+import type {Catalogue} from './catalogue';
 import {select} from './select';
 
 /** The change of filter, if any is needed, under which a project shows. */
 export function revealing(
+  catalogue: Catalogue,
   project: Project,
   criteria: Criteria,
 ): Partial<Criteria> {
-  if (select(createCatalogue([project]), criteria).length > 0) return {};
+  const shown = select(catalogue, criteria);
+  if (shown.some(at => catalogue.projects[at]!.id === project.id)) return {};
   return {
     ...NO_FACETS,
     query: '',

@@ -26,7 +26,7 @@ export function filterPositions(
     });
   }
 
-  const active = activeFacets(criteria);
+  const active = activeFacets(catalogue, criteria);
   if (active.stages.length === 0) active.stages = USUAL_PHASES;
   for (const facet of FACETS) {
     if (active[facet].length > 0) allowOnly(facet, active[facet]);

@@ -4,6 +4,7 @@ import {useIntl} from 'react-intl';
 import {type Criteria, FACETS} from '../../domain/filter';
 import {activeFacets} from '../../domain/query/activeFacets';
 import {useServices} from '../contexts/ServicesContext';
+import {useCatalogue} from '../hooks/useCatalogue';
 import {defineMessages} from '../lib/defineMessages';
 import {facetValueLabel} from '../lib/labels';
 import {toggled} from '../lib/toggled';
@@ -28,7 +29,7 @@ export function ActiveFilters({
 }): ReactNode {
   const intl = useIntl();
   const {filter} = useServices();
-  const active = activeFacets(criteria);
+  const active = activeFacets(useCatalogue(), criteria);
   const search = criteria.query.trim();
 
   const chips: {label: string; without: Partial<Criteria>}[] = [

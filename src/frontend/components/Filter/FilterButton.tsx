@@ -3,6 +3,7 @@ import {useIntl} from 'react-intl';
 
 import {type Criteria, FACETS} from '../../../domain/filter';
 import {activeFacets} from '../../../domain/query/activeFacets';
+import {useCatalogue} from '../../hooks/useCatalogue';
 import {Chip} from '../Chip';
 import {FilterSheet, filterTitle} from './FilterSheet';
 
@@ -15,7 +16,7 @@ export function FilterButton({
 }): ReactNode {
   const title = useIntl().formatMessage(filterTitle);
   const [open, setOpen] = useState(false);
-  const active = activeFacets(criteria);
+  const active = activeFacets(useCatalogue(), criteria);
   const count = FACETS.flatMap(facet => active[facet]).length;
 
   return (

@@ -50,7 +50,7 @@ export function FilterSheet({
   const {bottom} = useSafeAreaInsets();
   const {filter} = useServices();
   const catalogue = useCatalogue();
-  const [draft, setDraft] = useState(() => activeFacets(criteria));
+  const [draft, setDraft] = useState(() => activeFacets(catalogue, criteria));
   const [facet, setFacet] = useState<keyof Facets>('types');
 
   const {options, count} = useMemo(() => {

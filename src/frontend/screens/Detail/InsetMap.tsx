@@ -9,6 +9,7 @@ import {Chip} from '../../components/Chip';
 import {MapCanvas} from '../../components/MapCanvas';
 import {Touchable} from '../../components/Touchable';
 import {useServices} from '../../contexts/ServicesContext';
+import {useCatalogue} from '../../hooks/useCatalogue';
 import {useMapBase} from '../../hooks/useMapBase';
 import {defineMessages} from '../../lib/defineMessages';
 import {toMarkers} from '../../lib/map/markers';
@@ -27,6 +28,7 @@ export function InsetMap({project}: {project: PlacedProject}): ReactNode {
   const label = useIntl().formatMessage(m.show);
   const navigation = useNavigation();
   const {filter} = useServices();
+  const catalogue = useCatalogue();
   const mapBase = useMapBase('streets');
   const overlays = useMemo(
     () => [projectsOverlay(toMarkers([project]))],
@@ -41,7 +43,7 @@ export function InsetMap({project}: {project: PlacedProject}): ReactNode {
         : 14.5;
 
   function showOnMap() {
-    filter.change(revealing(project, filter.state.getState()));
+    filter.change(revealing(catalogue, project, filter.state.getState()));
     navigation.dispatch(
       StackActions.popTo('Tabs', {
         screen: 'Map',
