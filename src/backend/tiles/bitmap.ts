@@ -1,7 +1,7 @@
 import {LINE_SHADES} from './style';
 
-/** A small picture of palette indices, one to a byte. */
-export type Sprite = {width: number; height: number; shades: Uint8Array};
+/** The inked pixels of a picture under 256 a side, as `[x, y, palette index, …]`. */
+export type Sprite = Uint8Array;
 
 /**
  * A square picture held as PNG scanlines of palette indices. Drawing
@@ -68,15 +68,14 @@ export class Bitmap {
     }
   }
 
-  stamp({width, height, shades}: Sprite, left: number, top: number): void {
-    const right = Math.min(this.side, left + width);
-    const bottom = Math.min(this.side, top + height);
-    for (let y = Math.max(0, top); y < bottom; y++) {
-      const row = (y - top) * width - left;
-      for (let x = Math.max(0, left); x < right; x++) {
-        this.raise(x, y, shades[row + x]!);
-        this.blank = false;
-      }
+  stamp(sprite: Sprite, left: number, top: number): void {
+    const {side} = this;
+    for (let at = 0; at < sprite.length; at += 3) {
+      const x = (left + sprite[at]!) | 0;
+      const y = (top + sprite[at + 1]!) | 0;
+      if (x < 0 || y < 0 || x >= side || y >= side) continue;
+      this.raise(x, y, sprite[at + 2]!);
+      this.blank = false;
     }
   }
 

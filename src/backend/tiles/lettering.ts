@@ -18,7 +18,7 @@ const CHARACTERS = '0123456789-산';
 const LATIN = 'latin';
 const KOREAN = 'korean';
 
-type Glyph = Sprite & {advance: number};
+type Glyph = {sprite: Sprite; height: number; advance: number};
 
 /** Lot numbers at one level's size, stamped from glyphs that are drawn once. */
 export class Lettering {
@@ -50,7 +50,7 @@ export class Lettering {
     for (const character of text) {
       const glyph = this.glyphs.get(character);
       if (!glyph) continue;
-      bitmap.stamp(glyph, left, Math.round(centreY - glyph.height / 2));
+      bitmap.stamp(glyph.sprite, left, Math.round(centreY - glyph.height / 2));
       left += glyph.advance;
     }
   }
@@ -88,16 +88,17 @@ function drawGlyph(
   context.fillText(character, padding, baseline);
 
   const {data} = context.getImageData(0, 0, width, height);
-  const shades = new Uint8Array(width * height).map((_, pixel) => {
+  const inked: number[] = [];
+  for (let pixel = 0; pixel < width * height; pixel++) {
     const cover = data[pixel * 4 + 3]! / 255;
     const ink = Math.round((data[pixel * 4]! / 255) * cover * INK_SHADES);
     const glow = Math.round(cover * HALO_SHADES);
-    return ink ? FIRST_INK + ink - 1 : glow && FIRST_HALO + glow - 1;
-  });
+    const shade = ink ? FIRST_INK + ink - 1 : glow && FIRST_HALO + glow - 1;
+    if (shade) inked.push(pixel % width, Math.floor(pixel / width), shade);
+  }
   return {
-    width,
+    sprite: Uint8Array.from(inked),
     height,
-    shades,
     advance: Math.round(context.measureText(character).width),
   };
 }
