@@ -1,19 +1,10 @@
 import * as v from 'valibot';
 
+import {columnOf} from './columnOf';
+import {distinct} from './distinct';
+
 type Row = Record<string, unknown>;
 type Entries = Record<string, v.GenericSchema>;
-
-/** One empty array for them all, so that it counts as a repeat too. */
-const EMPTY: unknown[] = [];
-
-function cellsOf(rows: Row[], field: string): unknown[] {
-  const cells = rows.map(row => row[field]);
-  return Array.isArray(cells[0])
-    ? cells.map(cell =>
-        Array.isArray(cell) && cell.length === 0 ? EMPTY : cell,
-      )
-    : cells;
-}
 
 /** A copy with these fields and no others. */
 function pick(row: Row, fields: string[]): Row {
@@ -35,18 +26,16 @@ export function arrayOfObjects<Own extends Entries>(
     v.rawTransform(({dataset: {value}, addIssue, NEVER}) => {
       const rows = value.map(row => pick(row, fields));
       for (const field of fields) {
-        const cells = cellsOf(rows, field);
-        const given = [...new Set(cells)];
-        const {issues, output} = v.safeParse(v.array(entries[field]!), given, {
+        const {values, numbers} = distinct(columnOf(rows, field));
+        const {issues, output} = v.safeParse(v.array(entries[field]!), values, {
           abortEarly: true,
         });
         if (issues) {
           addIssue({message: `${field}: ${issues[0].message}`});
           return NEVER;
         }
-        if (output.every((read, at) => read === given[at])) continue;
-        const readAs = new Map(given.map((cell, at) => [cell, output[at]]));
-        rows.forEach((row, at) => (row[field] = readAs.get(cells[at])));
+        if (output.every((read, at) => read === values[at])) continue;
+        rows.forEach((row, at) => (row[field] = output[numbers[at]!]));
       }
       return rows as v.InferOutput<v.ObjectSchema<Own, undefined>>[];
     }),

@@ -1,4 +1,4 @@
-export type Distinct<Item> = {
+type Distinct<Item> = {
   /** One item for each key, in the order in which the keys first come. */
   values: Item[];
   /** For each item, where in `values` its key is. */
@@ -11,12 +11,18 @@ export function distinct<Item>(
   keys: unknown[] = items,
 ): Distinct<Item> {
   const numberOf = new Map<unknown, number>();
-  new Set(keys).forEach(key => numberOf.set(key, numberOf.size));
-  // With a built-in as its callback, the engine maps natively.
-  const numbers = keys.map(numberOf.get, numberOf) as number[];
-  if (keys === items) return {values: [...numberOf.keys()] as Item[], numbers};
-
   const values: Item[] = [];
-  numbers.forEach((number, at) => (values[number] = items[at]!));
+  const numbers = new Array<number>(keys.length);
+  let number: number | undefined;
+  for (let at = 0, count = keys.length, last: unknown; at < count; at++) {
+    const key = keys[at];
+    // Equal keys often come in a row, and a lookup is dear in Hermes.
+    if (at === 0 || key !== last) number = numberOf.get((last = key));
+    if (number === undefined) {
+      number = values.push(items[at]!) - 1;
+      numberOf.set(key, number);
+    }
+    numbers[at] = number;
+  }
   return {values, numbers};
 }

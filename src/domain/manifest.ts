@@ -4,7 +4,7 @@ import {DATASETS} from './dataset';
 
 const version = v.pipe(v.string(), v.regex(/^[\w.-]{1,64}$/));
 
-export const ManifestEntrySchema = v.object({
+const ManifestEntrySchema = v.object({
   dataset: v.picklist(DATASETS),
   /** A hash of the dataset's content. */
   version,

@@ -2,7 +2,7 @@ import {fold} from './fold';
 import {fitsAt} from './pattern';
 import type {Term} from './terms';
 
-export type Fragment = {text: string; matched: boolean};
+type Fragment = {text: string; matched: boolean};
 
 function firstMatch(codes: number[], term: Term) {
   for (const pattern of term) {

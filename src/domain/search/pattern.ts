@@ -36,7 +36,7 @@ const INITIAL_SLOTS = Array.from({length: INITIALS}, (_, order) =>
   ),
 );
 
-/** The slots that so much fits that nearly every name has some. */
+/** Nearly every name has characters that fit these. */
 export const WIDE_SLOTS = [...INITIAL_SLOTS, DIGIT_SLOT];
 
 function slotOf(character: string): Slot {

@@ -13,7 +13,7 @@ export const SMALL_TIMEOUT_MS = 10_000;
 export const DATASET_TIMEOUT_MS = 60_000;
 
 /** More than this would exhaust a phone's memory, and is not downloaded. */
-export const MAX_PROJECTS = 100_000;
+const MAX_PROJECTS = 100_000;
 
 export type Api = {
   manifest: () => Promise<ManifestEntry[]>;

@@ -68,6 +68,22 @@ test('any projects come back as they were written', () => {
   );
 });
 
+test('no field comes back as another', () => {
+  const {cache, loaded} = cacheOf([
+    makeWork({
+      typeText: '도로공사',
+      households: 2,
+      existingHouseholds: 3,
+      areaM2: 4.5,
+      progressPct: 6,
+      address: '공덕동10',
+      operator: '시행자',
+      contractor: '시공사',
+    }),
+  ]);
+  expect(cache.read(KEY)).toEqual(loaded);
+});
+
 const milestones = [{stage: 'basic_plan', text: null, date: '2020-01-02'}];
 const PROJECTS = [
   makeZone({name: '가', milestones}),
@@ -76,14 +92,15 @@ const PROJECTS = [
 ];
 
 test.each([
-  ['a column is gone', ({rows}) => delete rows.columns.lat],
-  ['a value is gone', ({rows}) => rows.columns.name.values.shift()],
-  ['a shared value is gone', ({rows}) => rows.columns.stage.values.pop()],
-  ['a row has no number', ({rows}) => rows.columns.households.numbers.pop()],
-  ['the numbers are gone', ({rows}) => (rows.columns.stage.numbers = null)],
-  ['a number leads nowhere', ({rows}) => (rows.columns.stage.numbers[1] = 9)],
-  ['a milestone is gone', ({milestones}) => milestones.count--],
-  ['a field is of another kind', ({rows}) => (rows.columns.lat.values = ['1'])],
+  ['a column is gone', ({rows}) => delete rows.lat],
+  ['a value is gone', ({rows}) => rows.name.values.shift()],
+  ['a shared value is gone', ({rows}) => rows.stage.values.pop()],
+  ['a row has no number', ({rows}) => rows.households.numbers.pop()],
+  ['the numbers are gone', ({rows}) => (rows.stage.numbers = null)],
+  ['a number leads nowhere', ({rows}) => (rows.stage.numbers[1] = 9)],
+  ['a milestone is gone', ({milestones}) => milestones.date.length--],
+  ['a milestone has no owner', ({rows}) => (rows.milestones.numbers[0] = 1)],
+  ['a field is of another kind', ({rows}) => (rows.lat.values = ['1'])],
   ['it holds plain projects', (_, value) => (value.projects = PROJECTS)],
   ['its count is wrong', (_, value) => value.count++],
 ])('a copy is dropped if %s', (_, damage) => {

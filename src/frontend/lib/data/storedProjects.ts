@@ -1,63 +1,120 @@
 import * as v from 'valibot';
 
+import {columnOf} from '../../../domain/columnOf';
 import {
   type Milestone,
   MilestoneSchema,
   type Project,
   ProjectSchema,
 } from '../../../domain/project';
-import {fromTable, TableSchema, toTable} from './table';
+import {packColumn, PackedColumnSchema} from './packedColumn';
 
-const FIELDS = Object.keys(ProjectSchema.entries) as (keyof Project)[];
-const MILESTONE_FIELDS = Object.keys(
-  MilestoneSchema.entries,
-) as (keyof Milestone)[];
-
-/** A project, with a count for its milestones, which have a table of their own. */
-type Row = Omit<Project, 'milestones'> & {milestones: number | Milestone[]};
+// Projects are stored by column, so that no key and no value is repeated.
 
 /** Stands for a search address that repeats the address. None is ever empty. */
 const SAME = '';
 
-const PackedSchema = v.object({rows: TableSchema, milestones: TableSchema});
+/** A column holds how many milestones each has. They have a table of their own. */
+type Row = Omit<Project, 'milestones'> & {milestones: number};
 
-type Packed = v.InferOutput<typeof PackedSchema>;
+type Table<Row> = {[Field in keyof Row]: Row[Field][]};
 
-export function packProjects(projects: Project[]): Packed {
-  const rows = projects.map(project => ({
-    ...project,
-    searchAddress:
-      project.searchAddress === project.address ? SAME : project.searchAddress,
-    milestones: project.milestones.length,
-  }));
+function packTable<Row>(
+  rows: Row[],
+  fields: object,
+  instead: Partial<Record<keyof Row, unknown[]>> = {},
+) {
+  return Object.fromEntries(
+    (Object.keys(fields) as (keyof Row)[]).map(field => [
+      field,
+      packColumn(instead[field] ?? columnOf(rows, field)),
+    ]),
+  );
+}
+
+export function packProjects(projects: Project[]): unknown {
   return {
-    rows: toTable(rows, FIELDS),
-    milestones: toTable(
+    rows: packTable(projects, ProjectSchema.entries, {
+      searchAddress: projects.map(({address, searchAddress}) =>
+        searchAddress === address ? SAME : searchAddress,
+      ),
+      milestones: projects.map(({milestones}) => milestones.length),
+    }),
+    milestones: packTable(
       projects.flatMap(({milestones}) => milestones),
-      MILESTONE_FIELDS,
+      MilestoneSchema.entries,
     ),
   };
 }
 
-function unpackProjects(packed: Packed): Project[] {
-  const rows = fromTable<Row>(packed.rows, FIELDS);
-  const milestones = fromTable<Milestone>(packed.milestones, MILESTONE_FIELDS);
-  let taken = 0;
-  for (const row of rows) {
-    if (row.searchAddress === SAME) row.searchAddress = row.address;
-    row.milestones = milestones.slice(
-      taken,
-      (taken += row.milestones as number),
-    );
-  }
-  if (taken !== milestones.length) throw new Error('milestones are damaged');
-  return rows as Project[];
+/** Every field has its column, and all are of one length. */
+function tableSchema<Row>(fields: Record<keyof Row, unknown>) {
+  return v.pipe(
+    v.object(v.entriesFromList(Object.keys(fields), PackedColumnSchema)),
+    v.check(
+      table =>
+        new Set(Object.values(table).map(({length}) => length)).size === 1,
+    ),
+    v.transform(table => table as Table<Row>),
+  );
 }
 
-/** Reads what `packProjects` gave. Throws if a table is not whole. */
+function toProjects(
+  of: Table<Row>,
+  {stage, text, date}: Table<Milestone>,
+): Project[] {
+  const milestones = date.map((date, at) => ({
+    stage: stage[at]!,
+    text: text[at]!,
+    date,
+  }));
+  let taken = 0;
+  // Hermes makes a literal quicker than it fills an object field by field.
+  return of.id.map((id, at) => ({
+    id,
+    dataset: of.dataset[at]!,
+    name: of.name[at]!,
+    type: of.type[at]!,
+    typeText: of.typeText[at]!,
+    stage: of.stage[at]!,
+    stageText: of.stageText[at]!,
+    status: of.status[at]!,
+    households: of.households[at]!,
+    existingHouseholds: of.existingHouseholds[at]!,
+    areaM2: of.areaM2[at]!,
+    address: of.address[at]!,
+    searchAddress:
+      of.searchAddress[at] === SAME ? of.address[at]! : of.searchAddress[at]!,
+    sido: of.sido[at]!,
+    district: of.district[at]!,
+    lat: of.lat[at]!,
+    lng: of.lng[at]!,
+    precision: of.precision[at]!,
+    operator: of.operator[at]!,
+    orderingAuthority: of.orderingAuthority[at]!,
+    contractor: of.contractor[at]!,
+    startDate: of.startDate[at]!,
+    endDate: of.endDate[at]!,
+    progressPct: of.progressPct[at]!,
+    milestones: milestones.slice(taken, (taken += of.milestones[at]!)),
+    photoUrls: of.photoUrls[at]!,
+    sourceUrl: of.sourceUrl[at]!,
+    updatedAt: of.updatedAt[at]!,
+  }));
+}
+
+/** Reads what `packProjects` gave. */
 export const StoredProjectsSchema = v.pipe(
-  PackedSchema,
-  v.transform(unpackProjects),
+  v.object({
+    rows: tableSchema<Row>(ProjectSchema.entries),
+    milestones: tableSchema<Milestone>(MilestoneSchema.entries),
+  }),
+  v.check(
+    ({rows, milestones}) =>
+      rows.milestones.reduce((sum, count) => sum + count, 0) ===
+      milestones.date.length,
+  ),
+  v.transform(({rows, milestones}) => toProjects(rows, milestones)),
   // Projects were checked in full when they were downloaded. Doing that again
   // would take longer than all the rest of a launch.
   v.check(projects =>
