@@ -102,6 +102,10 @@ test.describe('on the sample', () => {
     app,
     list,
   }) => {
+    // Left and changed once before, so that an old filter could come back.
+    await app.tab('Map');
+    await app.tab('List');
+    await list.search.fill('동');
     await list.read(60);
     const place = await list.inView();
     const title = app.page.getByText(place[2].name, {exact: true});

@@ -9,6 +9,8 @@ import {useServices} from '../contexts/ServicesContext';
  * the List does not redraw the Map behind it.
  */
 export function useFilter(): FilterState {
+  // The compiler would keep the first `held` for good.
+  'use no memo';
   const {state} = useServices().filter;
   const focused = useIsFocused();
   const source = useMemo(() => {

@@ -58,17 +58,23 @@ export function formatDay(intl: IntlShape, moment: string | number): string {
   });
 }
 
-export function describeDataDate(intl: IntlShape, project: Project): string {
+export function describeDataDate(
+  intl: IntlShape,
+  project: Project,
+  format = (day: string): string => formatDay(intl, day),
+): string {
   const day = dataDayOf(project);
-  return day === null ? intl.formatMessage(m.noDate) : formatDay(intl, day);
+  return day === null ? intl.formatMessage(m.noDate) : format(day);
+}
+
+function dotted(day: string | null): string {
+  return day?.replace(/-/g, '.') ?? '?';
 }
 
 /** `2024.05.13 ~ 2025.06.30`, with `?` for a missing end. */
 export function describePeriod({startDate, endDate}: Project): string | null {
   if (startDate === null && endDate === null) return null;
-  return [startDate, endDate]
-    .map(day => day?.replace(/-/g, '.') ?? '?')
-    .join(' ~ ');
+  return `${dotted(startDate)} ~ ${dotted(endDate)}`;
 }
 
 /** The stage or status, and the source's own word where that says more. */
@@ -117,9 +123,12 @@ export function describeScale(intl: IntlShape, project: Project): string {
       project.orderingAuthority,
       describePeriod(project),
       stale &&
-        intl.formatMessage(m.asOf, {
-          date: describeDataDate(intl, project),
-        }),
+        intl
+          .formatMessage(m.asOf, {
+            date: describeDataDate(intl, project, dotted),
+          })
+          // Wraps as a whole, or its date would read as part of the period.
+          .replace(/ /g, '\u00A0'),
     );
   }
   if (households !== null)
