@@ -2,7 +2,7 @@ import {compareNames} from '../compareNames';
 import type {Project} from '../project';
 
 function byName(a: Project, b: Project): number {
-  return compareNames(a.name, b.name);
+  return a.name === b.name ? 0 : compareNames(a.name, b.name);
 }
 
 function inNameOrder(projects: Project[]): Project[] {

@@ -1,5 +1,5 @@
 import {distinct} from '../distinct';
-import {DISTRICTS} from '../districts';
+import {findDistrict} from '../districts';
 import {localitiesIn, withoutLot} from '../locality';
 import type {Project} from '../project';
 import {indexTexts, type TextIndex} from './indexTexts';
@@ -11,11 +11,14 @@ export type ProjectIndex = {
   /** Projects share names and places. These give each position's lines. */
   nameOf: number[];
   placeOf: number[];
+  /** Each place's line in `districts`. */
+  districtOf: number[];
   names: TextIndex;
-  /** A place's names, one by one. */
+  districts: TextIndex;
+  /** A place's names below the district, one by one. */
   places: TextIndex;
   /**
-   * The same run together, as in 마포구공덕동. Only a run's start counts, or 구미
+   * All its names run together, as in 마포구공덕동. Only a run's start counts, or 구미
    * would find 강북구 미아동.
    */
   runs: TextIndex;
@@ -26,13 +29,12 @@ const BETWEEN = '\u0001';
 
 const SUFFIXES: Record<string, string> = {구: 'gu', 시: 'si', 군: 'gun'};
 
-const IN_ENGLISH = new Map(
-  DISTRICTS.map(({name, english}) => {
-    const stem = english.split('-')[0];
-    const suffix = SUFFIXES[name.slice(-1)];
-    return [name, `${stem}-${suffix}${BETWEEN}${stem}${suffix}`];
-  }),
-);
+/** 마포구, mapo-gu and mapogu. */
+function districtText(name: string): string {
+  const stem = findDistrict(name)?.english.split('-')[0];
+  const suffix = SUFFIXES[name.slice(-1)];
+  return stem ? [name, `${stem}-${suffix}`, stem + suffix].join(BETWEEN) : name;
+}
 
 function placeTexts({district, sido, address, searchAddress}: Project) {
   const localities = localitiesIn(searchAddress ?? address, sido);
@@ -44,9 +46,8 @@ function placeTexts({district, sido, address, searchAddress}: Project) {
   const runs = [district + below, district.slice(0, -1) + below];
   if (localities.length > 1) runs.push(below);
   return {
-    place: [district, IN_ENGLISH.get(district)]
-      .concat(localities, others)
-      .join(BETWEEN),
+    district,
+    place: localities.concat(others).join(BETWEEN),
     run: BETWEEN + runs.join(BETWEEN),
   };
 }
@@ -67,10 +68,13 @@ export function indexProjects(projects: Project[]): ProjectIndex {
     texts,
     texts.map(({place, run}) => place + run),
   );
+  const districts = distinct(places.values.map(({district}) => district));
   return {
     nameOf: names.numbers,
     placeOf: addresses.numbers.map(address => places.numbers[address]!),
+    districtOf: districts.numbers,
     names: indexTexts(names.values),
+    districts: indexTexts(districts.values.map(districtText)),
     places: indexTexts(places.values.map(({place}) => place)),
     runs: indexTexts(places.values.map(({run}) => run)),
   };
@@ -85,16 +89,15 @@ function openingARun(term: Term): Term {
 
 /** Keeps the positions whose name or place matches each term. */
 export function searchProjects(
-  {nameOf, placeOf, names, places, runs}: ProjectIndex,
+  {nameOf, placeOf, districtOf, names, districts, places, runs}: ProjectIndex,
   terms: Term[],
   positions: number[],
 ): number[] {
   const byName = matchLines(names, terms);
-  const byPlace = matchLines(
-    runs,
-    terms.map(openingARun),
-    matchLines(places, terms),
-  );
+  const byDistrict = matchLines(districts, terms);
+  const byPlace = new Int32Array(districtOf.map(line => byDistrict[line]!));
+  matchLines(places, terms, byPlace);
+  matchLines(runs, terms.map(openingARun), byPlace);
   const all = allOf(terms);
   return positions.filter(
     at => (byName[nameOf[at]!]! | byPlace[placeOf[at]!]!) === all,
