@@ -6,6 +6,20 @@ import {distinct} from './distinct';
 type Row = Record<string, unknown>;
 type Entries = Record<string, v.GenericSchema>;
 
+const EMPTY: unknown[] = [];
+
+/** Of a field's arrays, the empty ones count as equal. */
+function distinctCells(rows: Row[], field: string) {
+  const cells = columnOf(rows, field);
+  return distinct(
+    Array.isArray(cells[0])
+      ? cells.map(cell =>
+          Array.isArray(cell) && cell.length === 0 ? EMPTY : cell,
+        )
+      : cells,
+  );
+}
+
 /** A copy with these fields and no others. */
 function pick(row: Row, fields: string[]): Row {
   return Object.keys(row).length === fields.length
@@ -26,7 +40,7 @@ export function arrayOfObjects<Own extends Entries>(
     v.rawTransform(({dataset: {value}, addIssue, NEVER}) => {
       const rows = value.map(row => pick(row, fields));
       for (const field of fields) {
-        const {values, numbers} = distinct(columnOf(rows, field));
+        const {values, numbers} = distinctCells(rows, field);
         const {issues, output} = v.safeParse(v.array(entries[field]!), values, {
           abortEarly: true,
         });

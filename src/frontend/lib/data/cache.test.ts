@@ -100,6 +100,7 @@ test.each([
   ['a number leads nowhere', ({rows}) => (rows.stage.numbers[1] = 9)],
   ['a milestone is gone', ({milestones}) => milestones.date.length--],
   ['a milestone has no owner', ({rows}) => (rows.milestones.numbers[0] = 1)],
+  ['a photo has no owner', ({photoUrls}) => photoUrls.length++],
   ['a field is of another kind', ({rows}) => (rows.lat.values = ['1'])],
   ['it holds plain projects', (_, value) => (value.projects = PROJECTS)],
   ['its count is wrong', (_, value) => value.count++],

@@ -14,8 +14,9 @@ import {packColumn, PackedColumnSchema} from './packedColumn';
 /** Stands for a search address that repeats the address. None is ever empty. */
 const SAME = '';
 
-/** A column holds how many milestones each has. They have a table of their own. */
-type Row = Omit<Project, 'milestones'> & {milestones: number};
+/** A list's column holds its lengths. The items of all lists are stored apart. */
+type Lists = 'milestones' | 'photoUrls';
+type Row = Omit<Project, Lists> & Record<Lists, number>;
 
 type Table<Row> = {[Field in keyof Row]: Row[Field][]};
 
@@ -39,7 +40,9 @@ export function packProjects(projects: Project[]): unknown {
         searchAddress === address ? SAME : searchAddress,
       ),
       milestones: projects.map(({milestones}) => milestones.length),
+      photoUrls: projects.map(({photoUrls}) => photoUrls.length),
     }),
+    photoUrls: packColumn(projects.flatMap(({photoUrls}) => photoUrls)),
     milestones: packTable(
       projects.flatMap(({milestones}) => milestones),
       MilestoneSchema.entries,
@@ -59,16 +62,33 @@ function tableSchema<Row>(fields: Record<keyof Row, unknown>) {
   );
 }
 
-function toProjects(
-  of: Table<Row>,
-  {stage, text, date}: Table<Milestone>,
-): Project[] {
-  const milestones = date.map((date, at) => ({
-    stage: stage[at]!,
-    text: text[at]!,
-    date,
-  }));
-  let taken = 0;
+const StoredSchema = v.object({
+  rows: tableSchema<Row>(ProjectSchema.entries),
+  photoUrls: PackedColumnSchema,
+  milestones: tableSchema<Milestone>(MilestoneSchema.entries),
+});
+
+/** Cuts items into lists of these lengths. Throws unless they add up. */
+function cut<Item>(items: Item[], lengths: number[]): Item[][] {
+  const none: Item[] = [];
+  let end = 0;
+  const lists = lengths.map(length =>
+    length === 0 ? none : items.slice(end, (end += length)),
+  );
+  if (end !== items.length) throw new Error('The cached lists are damaged');
+  return lists;
+}
+
+function toProjects(stored: v.InferOutput<typeof StoredSchema>): Project[] {
+  const {
+    rows: of,
+    milestones: {stage, text, date},
+  } = stored;
+  const photoUrls = cut(stored.photoUrls as string[], of.photoUrls);
+  const milestones = cut(
+    date.map((date, at) => ({stage: stage[at]!, text: text[at]!, date})),
+    of.milestones,
+  );
   // Hermes makes a literal quicker than it fills an object field by field.
   return of.id.map((id, at) => ({
     id,
@@ -96,25 +116,17 @@ function toProjects(
     startDate: of.startDate[at]!,
     endDate: of.endDate[at]!,
     progressPct: of.progressPct[at]!,
-    milestones: milestones.slice(taken, (taken += of.milestones[at]!)),
-    photoUrls: of.photoUrls[at]!,
+    milestones: milestones[at]!,
+    photoUrls: photoUrls[at]!,
     sourceUrl: of.sourceUrl[at]!,
     updatedAt: of.updatedAt[at]!,
   }));
 }
 
-/** Reads what `packProjects` gave. */
+/** Reads what `packProjects` gave. It may throw if that is damaged. */
 export const StoredProjectsSchema = v.pipe(
-  v.object({
-    rows: tableSchema<Row>(ProjectSchema.entries),
-    milestones: tableSchema<Milestone>(MilestoneSchema.entries),
-  }),
-  v.check(
-    ({rows, milestones}) =>
-      rows.milestones.reduce((sum, count) => sum + count, 0) ===
-      milestones.date.length,
-  ),
-  v.transform(({rows, milestones}) => toProjects(rows, milestones)),
+  StoredSchema,
+  v.transform(toProjects),
   // Projects were checked in full when they were downloaded. Doing that again
   // would take longer than all the rest of a launch.
   v.check(projects =>
