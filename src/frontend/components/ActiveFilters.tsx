@@ -3,8 +3,8 @@ import {useIntl} from 'react-intl';
 
 import {type Criteria, FACETS} from '../../domain/filter';
 import {activeFacets} from '../../domain/query/activeFacets';
+import type {Catalogue} from '../../domain/query/catalogue';
 import {useServices} from '../contexts/ServicesContext';
-import {useCatalogue} from '../hooks/useCatalogue';
 import {defineMessages} from '../lib/defineMessages';
 import {facetValueLabel} from '../lib/labels';
 import {toggled} from '../lib/toggled';
@@ -21,15 +21,17 @@ const m = defineMessages({
 
 /** The map has no search field, so there the search is a chip too. */
 export function ActiveFilters({
+  catalogue,
   criteria,
   overMap,
 }: {
+  catalogue: Catalogue;
   criteria: Criteria;
   overMap?: boolean;
 }): ReactNode {
   const intl = useIntl();
   const {filter} = useServices();
-  const active = activeFacets(useCatalogue(), criteria);
+  const active = activeFacets(catalogue, criteria);
   const search = criteria.query.trim();
 
   const chips: {label: string; without: Partial<Criteria>}[] = [

@@ -1,37 +1,28 @@
 import {memo, type ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import Svg, {Circle, Path} from 'react-native-svg';
 
 import {isStage, type Phase} from '../../domain/stage';
 import {colors, phaseColors} from '../lib/theme';
 
 type Props = {phase: Phase; size?: number; hollow?: boolean};
 
+const EDGE = {stroke: colors.ink, strokeOpacity: 0.45, strokeWidth: 1};
+
 /** A marker in small: round for a zone, a diamond for a work. */
 export const PhaseMark = memo(function PhaseMark({
   phase,
-  size = 13,
+  size = 14,
   hollow,
 }: Props): ReactNode {
+  const fill = phaseColors[phase];
   return (
-    <View
-      style={[
-        styles.mark,
-        isStage(phase) ? styles.round : styles.diamond,
-        {width: size, height: size, backgroundColor: phaseColors[phase]},
-      ]}>
-      {hollow && <View style={[styles.hole, styles.round]} />}
-    </View>
+    <Svg width={size} height={size} viewBox="0 0 16 16" aria-hidden>
+      {isStage(phase) ? (
+        <Circle cx={8} cy={8} r={7} fill={fill} {...EDGE} />
+      ) : (
+        <Path d="M8 .6 15.4 8 8 15.4.6 8Z" fill={fill} {...EDGE} />
+      )}
+      {hollow && <Circle cx={8} cy={8} r={3.6} fill={colors.white} />}
+    </Svg>
   );
-});
-
-const styles = StyleSheet.create({
-  mark: {
-    borderWidth: 1,
-    borderColor: `${colors.ink}73`,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  round: {borderRadius: 99},
-  diamond: {transform: [{rotate: '45deg'}, {scale: 0.78}]},
-  hole: {width: '50%', height: '50%', backgroundColor: colors.white},
 });

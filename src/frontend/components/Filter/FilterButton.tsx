@@ -3,20 +3,22 @@ import {useIntl} from 'react-intl';
 
 import {type Criteria, FACETS} from '../../../domain/filter';
 import {activeFacets} from '../../../domain/query/activeFacets';
-import {useCatalogue} from '../../hooks/useCatalogue';
+import type {Catalogue} from '../../../domain/query/catalogue';
 import {Chip} from '../Chip';
 import {FilterSheet, filterTitle} from './FilterSheet';
 
 export function FilterButton({
+  catalogue,
   criteria,
   overMap,
 }: {
+  catalogue: Catalogue;
   criteria: Criteria;
   overMap?: boolean;
 }): ReactNode {
   const title = useIntl().formatMessage(filterTitle);
   const [open, setOpen] = useState(false);
-  const active = activeFacets(useCatalogue(), criteria);
+  const active = activeFacets(catalogue, criteria);
   const count = FACETS.flatMap(facet => active[facet]).length;
 
   return (

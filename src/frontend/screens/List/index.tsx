@@ -59,7 +59,7 @@ function Results() {
           onChange={text => store.change({query: text})}
         />
         <DatasetChips active={filter.datasets} />
-        <ActiveFilters criteria={filter} />
+        <ActiveFilters catalogue={catalogue} criteria={filter} />
         <View style={styles.tools}>
           <ResultCount
             catalogue={catalogue}
@@ -68,7 +68,7 @@ function Results() {
           />
           <View style={styles.buttons}>
             <SortButton sort={sort} />
-            <FilterButton criteria={filter} />
+            <FilterButton catalogue={catalogue} criteria={filter} />
           </View>
         </View>
       </View>

@@ -92,14 +92,14 @@ export function MapHeader({
           }
           style={styles.search}
         />
-        <FilterButton criteria={criteria} overMap />
+        <FilterButton catalogue={catalogue} criteria={criteria} overMap />
         <ResultCount
           catalogue={catalogue}
           matches={matches}
           style={styles.count}
         />
       </View>
-      <ActiveFilters criteria={criteria} overMap />
+      <ActiveFilters catalogue={catalogue} criteria={criteria} overMap />
       {notes.map(note => (
         <Notice key={note.text} {...note} tone="dark" style={styles.note} />
       ))}
