@@ -4,7 +4,7 @@ import * as TaskManager from 'expo-task-manager';
 import {WORKS_DATASET} from '../../domain/dataset';
 import type {Services} from './services';
 
-export const SYNC_TASK = 'sync-works';
+const SYNC_TASK = 'sync-works';
 
 /** The system decides when the task really runs; this is only the least gap. */
 const INTERVAL_MINUTES = 180;

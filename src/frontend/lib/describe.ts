@@ -98,7 +98,7 @@ export function describeAddress({dataset, address, district}: Project): string {
     : address;
 }
 
-export function describePlace(intl: IntlShape, project: Project): string {
+function describePlace(intl: IntlShape, project: Project): string {
   const district = districtLabel(intl, project.district);
   // A work's address is often an office, so its dong would mislead.
   return isWork(project)

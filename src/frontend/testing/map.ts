@@ -8,7 +8,7 @@ import {toPixel, toPoint} from '../lib/map/camera';
 import type {Camera} from '../lib/map/types';
 import {wait} from './app';
 
-export const MAP_SIZE = {width: 390, height: 700};
+const MAP_SIZE = {width: 390, height: 700};
 
 const hosts = (name: RegExp) =>
   screen.UNSAFE_root.findAll(
@@ -16,7 +16,7 @@ const hosts = (name: RegExp) =>
   );
 
 export const mapView = () => hosts(/^RNMBXMapView$/)[0];
-export const sources = () => hosts(/^RNMBX\w+Source$/);
+const sources = () => hosts(/^RNMBX\w+Source$/);
 export const source = (id: string) =>
   sources().find(({props}) => props.id === id);
 export const images = () => hosts(/^RNMBXImages$/)[0]?.props.images ?? {};
@@ -37,7 +37,7 @@ function toCamera({centerCoordinate, zoom}): Camera {
   return {center: {lat, lng}, zoom};
 }
 
-export const initialCamera = () =>
+const initialCamera = () =>
   toCamera(hosts(/^RNMBXCamera$/)[0].props.defaultStop);
 
 /** Where the app has sent the camera, oldest first. */

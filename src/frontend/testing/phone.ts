@@ -6,7 +6,7 @@ type Permission = {granted: boolean; onAsk: 'allow' | 'refuse'; asked: number};
 export type Notice = {title: string; data: object; channelId?: string};
 
 /** Like MMKV, it throws when the disk is full. */
-export class Disk implements KeyValueStore {
+class Disk implements KeyValueStore {
   files = new Map<string, string>();
   writes: string[] = [];
 

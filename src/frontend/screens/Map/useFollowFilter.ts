@@ -7,7 +7,7 @@ import type {Markers} from '../../lib/map/markers';
 import type {CameraControl} from './useCamera';
 
 /** The places that a change of filter asks to see. */
-export function newlyWanted(
+function newlyWanted(
   before: Criteria,
   after: Criteria,
   markers: Markers,
