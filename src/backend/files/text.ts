@@ -9,9 +9,16 @@ export const MEGABYTE = 1024 * 1024;
 /** What Korean software writes. iconv-lite reads EUC-KR as its superset, CP949. */
 const ENCODINGS = /^(UTF-|EUC-KR)/;
 
+const SAMPLE_BYTES = 1024;
+
 export function decodeText(bytes: Buffer): string {
-  const match = analyse(bytes.subarray(0, 8192)).find(({name}) =>
-    ENCODINGS.test(name),
+  // ASCII reads alike in all of them, so the sample starts where it ends.
+  const start = Math.max(
+    0,
+    bytes.findIndex(byte => byte > 0x7f),
+  );
+  const match = analyse(bytes.subarray(start, start + SAMPLE_BYTES)).find(
+    ({name}) => ENCODINGS.test(name),
   );
   return iconv.decode(bytes, match?.name ?? 'utf8');
 }
