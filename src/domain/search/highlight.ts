@@ -4,6 +4,9 @@ import type {Term} from './terms';
 
 type Fragment = {text: string; matched: boolean};
 
+/** Nearly every character. Folding each is a call to the platform on a phone. */
+const FOLDS_TO_ONE = /[가-힣!-~]/;
+
 function firstMatch(codes: number[], term: Term) {
   for (const pattern of term) {
     const start = codes.findIndex((_, spot) => fitsAt(codes, spot, pattern));
@@ -26,7 +29,7 @@ export function highlight(text: string, terms: Term[]): Fragment[] {
   let end = 0;
   for (const character of text.normalize('NFC')) {
     const start = end;
-    end += fold(character).length;
+    end += FOLDS_TO_ONE.test(character) ? 1 : fold(character).length;
     const matched = matches.some(
       match => start < match.end && end > match.start,
     );

@@ -19,14 +19,17 @@ const SCALE: ExpressionSpecification = [
   1.2,
 ];
 
+/** The last group is whatever the others leave. */
+const SUMMED = GROUPS.slice(0, -1);
+
 export const CLUSTER_SUMS = Object.fromEntries(
-  ['n', ...GROUPS].map(name => [name, ['+', ['coalesce', ['get', name], 0]]]),
+  ['n', ...SUMMED].map(name => [name, ['+', ['coalesce', ['get', name], 0]]]),
 );
 
 /** One arc of the ring, in the colour of the group that fills its middle. */
 function arcLayer(arc: number): Layer {
   const reach: ExpressionSpecification = ['*', COUNT, (arc + 0.5) / RING.arcs];
-  const choices = GROUPS.slice(0, -1).flatMap((group, index) => [
+  const choices = SUMMED.flatMap((group, index) => [
     [
       '>',
       ['+', 0, ...GROUPS.slice(0, index + 1).map(name => ['get', name])],

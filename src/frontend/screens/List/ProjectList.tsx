@@ -1,5 +1,13 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {type ReactNode, useEffect, useMemo, useRef, useState} from 'react';
+import {
+  createContext,
+  type ReactNode,
+  use,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import type {FilterState} from '../../../domain/filter';
@@ -17,6 +25,13 @@ const NO_ANCHORING = {disabled: true};
 const DRAW_DISTANCE = 250;
 
 const NONE: Project[] = [];
+
+/** By context, so that a keystroke changes no prop of the list itself. */
+const FirstRowsContext = createContext<ReactNode>(null);
+
+function FirstRows() {
+  return use(FirstRowsContext);
+}
 
 type Props = {projects: Project[]; filter: FilterState; origin: Point | null};
 
@@ -60,18 +75,20 @@ export function ProjectList({projects, filter, origin}: Props): ReactNode {
       onLayout={({nativeEvent: {layout}}) =>
         layout.height > 0 && setHeight(layout.height)
       }>
-      <FlashList
-        ref={list}
-        testID="project-list"
-        ListHeaderComponent={<>{projects.slice(0, screenful).map(row)}</>}
-        data={rest}
-        renderItem={({item}) => row(item)}
-        onScroll={settle}
-        drawDistance={DRAW_DISTANCE}
-        maintainVisibleContentPosition={NO_ANCHORING}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-      />
+      <FirstRowsContext value={projects.slice(0, screenful).map(row)}>
+        <FlashList
+          ref={list}
+          testID="project-list"
+          ListHeaderComponent={FirstRows}
+          data={rest}
+          renderItem={settled ? ({item}) => row(item) : null}
+          onScroll={settle}
+          drawDistance={DRAW_DISTANCE}
+          maintainVisibleContentPosition={NO_ANCHORING}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+        />
+      </FirstRowsContext>
       {sheet}
     </View>
   );

@@ -3,6 +3,7 @@ import {type ReactNode, useEffect} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 
+import type {Point} from '../../../domain/geo';
 import {ActiveFilters} from '../../components/ActiveFilters';
 import {DatasetChips} from '../../components/DatasetChips';
 import {EmptyState} from '../../components/EmptyState';
@@ -30,19 +31,17 @@ const m = defineMessages({
   },
 });
 
-function Results() {
+type Props = {
+  query: ReturnType<typeof useProjectQuery>;
+  position: Point | null;
+};
+
+function Results({query, position}: Props) {
   const intl = useIntl();
   const store = useServices().filter;
   const {params} = useRoute<RouteProp<TabRoutes, 'List'>>();
   const filter = useFilter();
-  const {catalogue, prepareSearch, ...query} = useProjectQuery();
-  const {position} = useLocation();
-
-  // Ready before the first keystroke, but after the first rows.
-  useEffect(() => {
-    const idle = setTimeout(prepareSearch, 100);
-    return () => clearTimeout(idle);
-  }, [prepareSearch]);
+  const {catalogue} = query;
 
   // "Near me" lapses when the permission is taken away.
   const sort = filter.sort === 'distance' && !position ? 'stage' : filter.sort;
@@ -93,9 +92,20 @@ function Results() {
 }
 
 export function ListScreen(): ReactNode {
+  // Read up here, where a keystroke renders nothing.
+  const query = useProjectQuery();
+  const {position} = useLocation();
+
+  // Ready before the first keystroke, but after the first rows.
+  const {prepareSearch} = query;
+  useEffect(() => {
+    const idle = setTimeout(prepareSearch, 100);
+    return () => clearTimeout(idle);
+  }, [prepareSearch]);
+
   return (
     <RequireData>
-      <Results />
+      <Results query={query} position={position} />
     </RequireData>
   );
 }

@@ -1,4 +1,6 @@
-import {useEffect, useState} from 'react';
+import {useCallback, useEffect, useState} from 'react';
+
+import {useLatest} from '../../hooks/useLatest';
 
 /** Longer than the gap between two keystrokes. */
 const PAUSE_MS = 600;
@@ -6,9 +8,11 @@ const PAUSE_MS = 600;
 /** Whether `value` has stopped changing, and a way to say so early. */
 export function useSettled(value: object): [boolean, () => void] {
   const [settled, setSettled] = useState<object | null>(null);
+  const latest = useLatest(value);
+  const settle = useCallback(() => setSettled(latest.current), [latest]);
   useEffect(() => {
-    const timer = setTimeout(() => setSettled(value), PAUSE_MS);
+    const timer = setTimeout(settle, PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [value]);
-  return [settled === value, () => setSettled(value)];
+  }, [value, settle]);
+  return [settled === value, settle];
 }
