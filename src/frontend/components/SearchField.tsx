@@ -22,6 +22,7 @@ type Props = {
   onChange: (text: string) => void;
   /** Each new value takes the focus. */
   focusRequest?: object;
+  onFocusChange?: (focused: boolean) => void;
 };
 
 /**
@@ -33,6 +34,7 @@ export function SearchField({
   text,
   onChange,
   focusRequest,
+  onFocusChange,
 }: Props): ReactNode {
   const intl = useIntl();
   const input = useRef<TextInput>(null);
@@ -67,6 +69,8 @@ export function SearchField({
           typed.current = next;
           onChange(next);
         }}
+        onFocus={() => onFocusChange?.(true)}
+        onBlur={() => onFocusChange?.(false)}
         maxLength={MAX_QUERY_LENGTH}
         autoCapitalize="none"
         autoCorrect={false}

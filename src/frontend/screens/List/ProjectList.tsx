@@ -16,7 +16,7 @@ import type {Project} from '../../../domain/project';
 import {parseTerms} from '../../../domain/search/terms';
 import {ProjectRow, ROW_HEIGHT} from '../../components/ProjectRow';
 import {useProjectActions} from '../../components/useProjectActions';
-import {useSettled} from './useSettled';
+import {useWholeList} from './useWholeList';
 
 /** A new result must start at its top, not stay with a row of the last one. */
 const NO_ANCHORING = {disabled: true};
@@ -33,25 +33,36 @@ function FirstRows() {
   return use(FirstRowsContext);
 }
 
-type Props = {projects: Project[]; filter: FilterState; origin: Point | null};
+type Props = {
+  projects: Project[];
+  filter: FilterState;
+  origin: Point | null;
+  /** The search field has the focus. */
+  typing: boolean;
+};
 
 /**
- * The first screenful is plain rows, and the recycled rest follows at a scroll
- * or a pause. Recycling measures its rows in several passes and keeps a layout
+ * The first screenful is plain rows, and the recycled rest follows
+ * later. Recycling measures its rows in several passes and keeps a layout
  * for every project, which a keystroke should not wait for.
  */
-export function ProjectList({projects, filter, origin}: Props): ReactNode {
+export function ProjectList({
+  projects,
+  filter,
+  origin,
+  typing,
+}: Props): ReactNode {
   const list = useRef<FlashListRef<Project>>(null);
   const {sheet, onOpen, onViewOnSite} = useProjectActions();
   const terms = useMemo(() => parseTerms(filter.query), [filter.query]);
-  const [settled, settle] = useSettled(filter);
+  const {whole, onScroll} = useWholeList(filter, typing);
 
   const [height, setHeight] = useState(useWindowDimensions().height);
   // Always past the bottom edge, so that there is something to scroll to.
   const screenful = Math.floor(height / ROW_HEIGHT) + 1;
   const rest = useMemo(
-    () => (settled ? projects.slice(screenful) : NONE),
-    [settled, projects, screenful],
+    () => (whole ? projects.slice(screenful) : NONE),
+    [whole, projects, screenful],
   );
 
   useEffect(() => {
@@ -81,8 +92,8 @@ export function ProjectList({projects, filter, origin}: Props): ReactNode {
           testID="project-list"
           ListHeaderComponent={FirstRows}
           data={rest}
-          renderItem={settled ? ({item}) => row(item) : null}
-          onScroll={settle}
+          renderItem={whole ? ({item}) => row(item) : null}
+          onScroll={onScroll}
           drawDistance={DRAW_DISTANCE}
           maintainVisibleContentPosition={NO_ANCHORING}
           keyboardShouldPersistTaps="handled"

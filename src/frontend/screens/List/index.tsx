@@ -1,5 +1,5 @@
 import {type RouteProp, useRoute} from '@react-navigation/native';
-import {type ReactNode, useEffect} from 'react';
+import {type ReactNode, useEffect, useState} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 
@@ -42,6 +42,7 @@ function Results({query, position}: Props) {
   const {params} = useRoute<RouteProp<TabRoutes, 'List'>>();
   const filter = useFilter();
   const {catalogue} = query;
+  const [typing, setTyping] = useState(false);
 
   // "Near me" lapses when the permission is taken away.
   const sort = filter.sort === 'distance' && !position ? 'stage' : filter.sort;
@@ -55,6 +56,7 @@ function Results({query, position}: Props) {
           label={intl.formatMessage(m.search)}
           text={filter.query}
           focusRequest={params?.search}
+          onFocusChange={setTyping}
           onChange={text => store.change({query: text})}
         />
         <DatasetChips active={filter.datasets} />
@@ -79,6 +81,7 @@ function Results({query, position}: Props) {
           projects={query.sorted(matches, sort, position)}
           filter={filter}
           origin={position}
+          typing={typing}
         />
         {/* Over the list, since mounting one anew is slow. */}
         {empty && (
