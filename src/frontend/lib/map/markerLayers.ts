@@ -2,7 +2,6 @@ import type {ExpressionSpecification} from 'maplibre-gl';
 
 import {STAGES} from '../../../domain/stage';
 import {colors, phaseColors} from '../theme';
-
 import {IS_CLUSTER} from './clusterLayers';
 import {ALWAYS_SHOWN, COUNT, countLayers} from './countLayers';
 import type {Layer} from './types';

@@ -4,7 +4,6 @@ import type {Point} from '../../../domain/geo';
 import {colors} from '../theme';
 import {STREET_ZOOM} from './camera';
 import {CLUSTER_LAYERS, CLUSTER_SUMS} from './clusterLayers';
-
 import {MARKER_LAYERS} from './markerLayers';
 import {type Markers, pointFeature} from './markers';
 import type {Layer, Overlay} from './types';
